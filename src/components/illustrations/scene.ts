@@ -1,0 +1,1 @@
+export type Scene = 'clear' | 'mixed' | 'overcast' | 'heat' | 'storm' | 'frost';
