@@ -1,0 +1,11 @@
+const { expo: rootConfig } = require('../app.json');
+
+/** Expo resolves asset and plugin paths from dev/, and app.json states them from its parent. */
+function rebasePath(_key, value) {
+  return typeof value === 'string' ? value.replace(/^\.\//, '../') : value;
+}
+
+module.exports = {
+  ...JSON.parse(JSON.stringify(rootConfig), rebasePath),
+  platforms: [...rootConfig.platforms, 'web'],
+};

@@ -1,0 +1,13 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+/**
+ * Removes the remote push entitlement that expo-notifications always adds. Local notifications do
+ * not need it, and a free Apple developer account cannot sign it. Mods run in reverse order, so
+ * app.json must list this plugin before expo-notifications.
+ */
+module.exports = function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+};
