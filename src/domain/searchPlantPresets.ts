@@ -48,12 +48,14 @@ function findExactMatches(query: string): IndexEntry[] {
 
 /** Returns the entries with a term that contains `query`, by rank and then by popularity. */
 function findPartialMatches(query: string): IndexEntry[] {
+  const substring = query.length < MIN_SUBSTRING_QUERY_LENGTH ? ` ${query}` : query;
   // matchSorter normalizes every term on every call, so it receives only the candidates.
-  const candidates = SEARCH_INDEX.filter(({ terms }) => terms.some((term) => term.includes(query)));
-  const isShortQuery = query.length < MIN_SUBSTRING_QUERY_LENGTH;
+  const candidates = SEARCH_INDEX.filter(({ terms }) =>
+    terms.some((term) => ` ${term}`.includes(substring))
+  );
   return matchSorter(candidates, query, {
     keys: ['terms'],
-    threshold: isShortQuery ? rankings.WORD_STARTS_WITH : rankings.CONTAINS,
+    threshold: rankings.CONTAINS,
     baseSort: (first, second) => first.index - second.index,
   });
 }
