@@ -87,7 +87,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { paths: ['date-fns'], patterns: ['react*', '@react*', 'expo*', '@expo*'] },
+        { paths: ['date-fns'], patterns: [{ regex: '^@?(react|expo)' }] },
       ],
     },
   },

@@ -9,9 +9,16 @@ const DAYS_PER_YEAR = 365.2422;
 const AXIAL_TILT_RAD = 23.44 * RADIANS_PER_DEGREE;
 const REFERENCE_JUNE_SOLSTICE = Date.parse('2000-06-21');
 
-/** Clear-sky UV index at sea level, with the sun at the zenith and 300 Dobson units of ozone. */
+/** Clear-sky UV index at sea level, with the sun at the zenith and REFERENCE_OZONE_DU. */
 const ZENITH_UV_INDEX = 12.5;
 const UV_ZENITH_EXPONENT = 2.42;
+
+/** Ozone columns, in Dobson units. */
+const REFERENCE_OZONE_DU = 300;
+const EQUATORIAL_OZONE_DU = 285;
+const POLAR_OZONE_DU = 400;
+const UV_OZONE_EXPONENT = -1.23;
+
 /** Scattered cloud removes little UV. Full cover removes 75%. */
 const OVERCAST_UV_LOSS = 0.75;
 const UV_CLOUD_EXPONENT = 3.4;
@@ -30,7 +37,10 @@ function calculateDaylightSec(latitudeRad: number, declinationRad: number): numb
 
 function calculateClearSkyUvIndex(latitudeRad: number, declinationRad: number): number {
   const noonZenithCosine = Math.max(0, Math.cos(latitudeRad - declinationRad));
-  return ZENITH_UV_INDEX * noonZenithCosine ** UV_ZENITH_EXPONENT;
+  const ozoneDu =
+    EQUATORIAL_OZONE_DU + (POLAR_OZONE_DU - EQUATORIAL_OZONE_DU) * Math.sin(latitudeRad) ** 2;
+  const ozoneFactor = (ozoneDu / REFERENCE_OZONE_DU) ** UV_OZONE_EXPONENT;
+  return ZENITH_UV_INDEX * noonZenithCosine ** UV_ZENITH_EXPONENT * ozoneFactor;
 }
 
 /**
