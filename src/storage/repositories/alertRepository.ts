@@ -1,18 +1,28 @@
 import type { Instant } from '../../domain/dates';
 import type { SqlConnection } from '../database';
-import { insertRows } from '../writeRows';
+import { upsertRows } from '../writeRows';
 
-/** An alert that was scheduled or sent. It counts as sent once dueAt has passed. */
-export type AlertRecord = { id: string; dueAt: Instant };
-
-export function readAlertRecords(connection: SqlConnection): Promise<AlertRecord[]> {
-  return connection.getAllAsync<AlertRecord>('SELECT id, dueAt FROM alerts', []);
+/** A recorded alert counts as sent once its dueAt has passed, since a closed app runs no code. */
+export async function readSentAlertIds(
+  connection: SqlConnection,
+  earliestDueAt: Instant,
+  now: Instant
+): Promise<string[]> {
+  const rows = await connection.getAllAsync<{ id: string }>(
+    'SELECT id FROM alerts WHERE dueAt BETWEEN ? AND ?',
+    [earliestDueAt, now]
+  );
+  return rows.map((row) => row.id);
 }
 
-export async function replaceAlertRecords(
+export function saveAlertRecord(
   connection: SqlConnection,
-  records: AlertRecord[]
+  id: string,
+  dueAt: Instant
 ): Promise<void> {
-  await connection.runAsync('DELETE FROM alerts', []);
-  await insertRows(connection, 'alerts', records);
+  return upsertRows(connection, 'alerts', [{ id, dueAt }]);
+}
+
+export async function deleteAlertRecord(connection: SqlConnection, id: string): Promise<void> {
+  await connection.runAsync('DELETE FROM alerts WHERE id = ?', [id]);
 }

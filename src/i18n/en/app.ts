@@ -1,0 +1,98 @@
+export const appText = {
+  common: {
+    appName: 'Sunstep',
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    retry: 'Retry',
+    undo: 'Undo',
+    loading: 'Loading',
+    openSettings: 'Open settings',
+    disclaimer: 'This is general, rule-of-thumb guidance. Watch your plants and adjust.',
+  },
+  format: {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    yesterday: 'Yesterday',
+    minutes: '%{minutes} min',
+    hours: '%{hours} h',
+    hoursAndMinutes: '%{hours} h %{minutes} min',
+    hoursAndMinutesCompact: '%{hours} h %{minutes}',
+    spokenMinutes: { one: '1 minute', other: '%{count} minutes' },
+    spokenHours: { one: '1 hour', other: '%{count} hours' },
+    lastName: '%{names} and %{lastName}',
+    moreNames: '%{names} and %{count} more',
+    unitSymbol: { celsius: '°C', fahrenheit: '°F' },
+    wind: { celsius: '%{value} km/h', fahrenheit: '%{value} mph' },
+    distance: { celsius: '%{value} km', fahrenheit: '%{value} mi' },
+  },
+  form: {
+    counter: '%{length}/%{maxLength}',
+    tooLong: {
+      one: 'That is 1 character too long. The limit is %{maxLength}.',
+      other: 'That is %{count} characters too long. The limit is %{maxLength}.',
+    },
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'What you entered here has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  failure: {
+    writeFailed:
+      "Couldn't save that, so nothing changed. Check your phone's storage and try again.",
+    purgeFailed:
+      "Your data is deleted, but some traces couldn't be cleared. Delete all data again to finish.",
+    notificationFailed:
+      "Your changes are saved, but notifications couldn't be set. Keep an eye on Today.",
+    systemSettingsFailed: "Couldn't open your phone's settings. Open them from the home screen.",
+    freeLimit: 'The free plan covers one active plant at a time.',
+    readOnly: 'This plant is read-only without Pro.',
+    proRequired: 'That needs Sunstep Pro.',
+    plantMissing: 'That plant has been deleted.',
+    reminderOrder: 'The put-out time must be earlier than the bring-in time.',
+  },
+  launch: {
+    failed: {
+      title: "Couldn't open your garden",
+      message:
+        'Nothing has been erased. Check that your phone has free storage, then try again. Until then, keep your plants in.',
+    },
+    newerSchema: {
+      title: 'Update Sunstep',
+      message:
+        'Your garden was saved by a newer version of Sunstep. Update the app to open it. Nothing has been erased.',
+    },
+    erase: 'Erase and start again',
+    crashTitle: 'Something went wrong',
+    crashMessage: 'Your plants are saved. Restart to pick up where you left off.',
+    restart: 'Restart',
+  },
+  today: {
+    title: 'Today',
+    addPlant: 'Add a plant',
+    emptyTitle: 'No plants yet',
+    emptyMessage: "Add one and you'll get its first move right away.",
+    emptyAction: 'Add your first plant',
+    allCompleteTitle: 'All settled in',
+    allCompleteMessage: 'Every plant has finished its path.',
+    allCompleteAction: 'Add another plant',
+    putAllOut: 'Put all out',
+    markAllDone: 'Mark all done',
+    markedDone: { one: '%{name} marked done', other: '%{count} plants marked done' },
+    timersStarted: {
+      one: 'Timer started for %{name}',
+      other: 'Timers started for %{count} plants',
+    },
+    unmarkedTitle: { one: "Did you do yesterday's move?", other: "Did you do yesterday's moves?" },
+    unmarkedMessage: {
+      one: "%{names} wasn't marked done.",
+      other: "%{names} weren't marked done.",
+    },
+    unmarkedYes: 'Yes, done',
+    unmarkedNo: 'No',
+    completedPlants: 'Completed plants',
+    completedEmptyTitle: 'No completed plants',
+    completedEmptyMessage: 'A plant appears here when it finishes its path.',
+    watchedPlants: { one: 'Watching the nights for 1', other: 'Watching the nights for %{count}' },
+  },
+};

@@ -1,0 +1,44 @@
+export const placeText = {
+  onboarding: {
+    title: 'A little more sun,\none day at a time',
+    purpose:
+      'Know how long each plant goes out today, where to put it, and whether it comes in tonight.',
+    start: 'Get started',
+  },
+  location: {
+    title: 'Where do your plants live?',
+    message: 'Sunstep plans from the typical weather of the nearest town that it knows.',
+    privacy: 'Your location never leaves this phone.',
+    useDevice: 'Use my location',
+    locating: 'Finding you…',
+    search: 'Search for a place',
+    denied: {
+      title: 'Location is off for Sunstep',
+      message: 'Search for your town instead. It works just as well.',
+    },
+    unavailable: {
+      title: "Couldn't find your location",
+      message: 'Location is switched off or took too long. Search for your town instead.',
+    },
+    distantTitle: 'The nearest place is far away',
+    distantMessage:
+      '%{placeName} is %{distance} from you, so its weather may differ from yours. Use it, or pick a place with a similar climate.',
+    distantConfirm: 'Use %{name}',
+    distantDecline: 'Pick another place',
+    distance: '%{distance} from you',
+    selected: 'Using %{placeName}, %{distance} from you',
+  },
+  placeSearch: {
+    title: 'Choose a place',
+    label: 'Town or city',
+    placeholder: 'Such as Portland or Leeds',
+    idleTitle: 'Find the nearest large town',
+    idleMessage: 'Pick one with weather like yours. Height and distance from the sea matter most.',
+    searching: 'Searching…',
+    noMatchTitle: 'No match for “%{query}”',
+    noMatchMessage:
+      'Sunstep knows larger towns and cities. Try the nearest large town, or your state or country.',
+    failedTitle: "The search didn't work",
+    failedMessage: 'What you typed is still here. Try again.',
+  },
+};

@@ -1,0 +1,65 @@
+import type { PurchaseResult, RestoreResult } from '../../services/types';
+import { withTimeout } from '../../services/withTimeout';
+import type { ActionContext } from '../createActionContext';
+import type { NotificationActions } from './notificationActions';
+
+/** 'notSaved' means that the store confirmed the purchase and the write failed. */
+export type PurchaseStatus =
+  PurchaseResult['status'] | RestoreResult['status'] | 'unreachable' | 'notSaved';
+
+export interface PurchaseActions {
+  /** Overlapping calls share one purchase. */
+  purchasePro(): Promise<PurchaseStatus>;
+  /** Only the store's explicit 'notFound' answer clears isPro. */
+  restorePurchase(): Promise<PurchaseStatus>;
+}
+
+const UNREACHABLE_RESULT = { status: 'unreachable' } as const;
+
+export function createPurchaseActions(
+  context: ActionContext,
+  { requestNotificationPermission }: NotificationActions
+): PurchaseActions {
+  const { store, runAction, commitSettings } = context;
+  const { purchaseGateway } = context.services;
+  let activePurchase: Promise<PurchaseStatus> | null = null;
+
+  async function unlockPro(purchaseRef: string): Promise<boolean> {
+    const isSaved = await runAction(() => commitSettings({ isPro: true, purchaseRef }));
+    if (isSaved && (await requestNotificationPermission())) {
+      await runAction(() =>
+        commitSettings({ reminders: true, frostAlerts: true, heatAlerts: true })
+      );
+    }
+    return isSaved;
+  }
+
+  async function runPurchase(): Promise<PurchaseStatus> {
+    const result = await purchaseGateway.purchasePro().catch(() => UNREACHABLE_RESULT);
+    if (result.status !== 'purchased') return result.status;
+    return (await unlockPro(result.purchaseRef)) ? 'purchased' : 'notSaved';
+  }
+
+  function purchasePro(): Promise<PurchaseStatus> {
+    activePurchase ??= runPurchase().finally(() => {
+      activePurchase = null;
+    });
+    return activePurchase;
+  }
+
+  async function restorePurchase(): Promise<PurchaseStatus> {
+    const wasPro = store.getState().garden.settings.isPro;
+    const result = await withTimeout(purchaseGateway.restorePurchase()).catch(
+      () => UNREACHABLE_RESULT
+    );
+    if (result.status === 'notFound' && wasPro) {
+      await runAction(() => commitSettings({ isPro: false, purchaseRef: null }));
+    }
+    if (result.status === 'restored' && !wasPro) {
+      return (await unlockPro(result.purchaseRef)) ? 'restored' : 'notSaved';
+    }
+    return result.status;
+  }
+
+  return { purchasePro, restorePurchase };
+}
