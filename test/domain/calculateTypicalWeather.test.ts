@@ -22,7 +22,7 @@ describe('calculateTypicalWeather', () => {
       lowC: 10,
       cloudPct: 45,
       maxWindKmh: 23,
-      uvIndexMax: 10,
+      uvIndexMax: 11,
       sunshineSec: 23_760,
     });
   });

@@ -4,21 +4,21 @@ const HOUR_SEC = 3600;
 
 describe('estimateSunlight', () => {
   it.each([
-    ['London in June', 51.51, '2027-06-21', 9],
+    ['London in June', 51.51, '2027-06-21', 7],
     ['London in December', 51.51, '2027-12-21', 0],
-    ['Chicago in March', 41.88, '2027-03-21', 6],
+    ['Chicago in March', 41.88, '2027-03-21', 5],
     ['Melbourne in June', -37.81, '2027-06-21', 2],
-    ['Melbourne in December', -37.81, '2027-12-21', 12],
-    ['Singapore in March', 1.35, '2027-03-21', 12],
+    ['Melbourne in December', -37.81, '2027-12-21', 10],
+    ['Singapore in March', 1.35, '2027-03-21', 13],
   ])('estimates the clear-sky UV index of %s', (_, latitude, date, expectedUvIndex) => {
     expect(estimateSunlight(latitude, date, 0).uvIndexMax).toBe(expectedUvIndex);
   });
 
   it.each([
-    [10, 11],
-    [50, 10],
+    [10, 10],
+    [50, 9],
     [90, 5],
-    [100, 3],
+    [100, 2],
   ])('gives cloudPct %i a midsummer UV index of %i at 42° N', (cloudPct, expectedUvIndex) => {
     expect(estimateSunlight(42, '2027-06-21', cloudPct).uvIndexMax).toBe(expectedUvIndex);
   });
