@@ -46,9 +46,9 @@ export function createNotificationActions(context: ActionContext): NotificationA
   function setReminderTime(field: ReminderTimeField, time: LocalTime): Promise<boolean> {
     return runAction((garden) => {
       assertPro(garden);
-      const { putOutTime, bringInTime } = { ...garden.settings, [field]: time };
-      if (putOutTime >= bringInTime) throw new RefusalError('reminderOrder');
-      return commitSettings({ putOutTime, bringInTime });
+      const settings = { ...garden.settings, [field]: time };
+      if (settings.putOutTime >= settings.bringInTime) throw new RefusalError('reminderOrder');
+      return commitSettings(settings);
     });
   }
 
