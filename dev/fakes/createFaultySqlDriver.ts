@@ -4,6 +4,8 @@ import { waitForDuration } from './simulateRequest';
 
 export const SLOW_COMMIT_MS = 2_000;
 
+const WRITE_KEYWORD_PATTERN = /\b(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|VACUUM)\b/;
+
 /** Wraps driver and injects the current databaseFault. Reads are never affected. */
 export function createFaultySqlDriver(
   settingsStore: DevSettingsStore,
@@ -13,14 +15,21 @@ export function createFaultySqlDriver(
     return settingsStore.getState().databaseFault === fault;
   }
 
+  function throwIfWriteFails(sql: string): void {
+    if (hasFault('failingWrites') && WRITE_KEYWORD_PATTERN.test(sql)) {
+      throw new Error('SQLITE_FULL: database or disk is full');
+    }
+  }
+
   function wrapConnection(connection: SqlConnection): SqlConnection {
     return {
       execAsync: async (sql) => {
+        throwIfWriteFails(sql);
         if (sql === 'COMMIT' && hasFault('slowWrites')) await waitForDuration(SLOW_COMMIT_MS);
         return connection.execAsync(sql);
       },
       runAsync: async (sql, parameters) => {
-        if (hasFault('failingWrites')) throw new Error('SQLITE_FULL: database or disk is full');
+        throwIfWriteFails(sql);
         return connection.runAsync(sql, parameters);
       },
       getAllAsync: (sql, parameters) => connection.getAllAsync(sql, parameters),

@@ -33,6 +33,12 @@ describe('failingWrites', () => {
     await expect(database.runTransaction(insertRow)).rejects.toThrow('SQLITE_FULL');
   });
 
+  it('rejects a schema change', async () => {
+    const dropTable = (connection) => connection.execAsync('DROP TABLE item');
+
+    await expect(database.runTransaction(dropTable)).rejects.toThrow('SQLITE_FULL');
+  });
+
   it('rejects deleteFile', async () => {
     await expect(database.deleteFile()).rejects.toThrow('Unable to delete');
   });
