@@ -28,12 +28,12 @@ function calculateRecoveryCap(plant: Plant, latestMinutes: number | null): numbe
 
 function applyCondition(
   plant: Plant,
-  condition: LeafCondition,
+  { condition, date }: NewLeafLog,
   latestMinutes: number | null
 ): Plant {
   if (condition === 'healthy') return applyHealthyLog(plant);
   if (condition === 'coldDamaged') {
-    return { ...plant, healthyLogCount: 0, isColdDamaged: true, coldDamageDate: plant.openDate };
+    return { ...plant, healthyLogCount: 0, isColdDamaged: true, coldDamageDate: date };
   }
   return {
     ...plant,
@@ -49,13 +49,15 @@ export function applyLeafLog(
   leafLog: NewLeafLog,
   latestMinutes: number | null
 ): PlantUpdate {
-  const plant = applyCondition(state.plant, leafLog.condition, latestMinutes);
+  const plant = applyCondition(state.plant, leafLog, latestMinutes);
   const isStressLog = isStressCondition(leafLog.condition);
   const move = state.move && isStressLog ? { ...state.move, hasStressLog: true } : state.move;
 
   const history: HistoryChange[] = [{ type: 'addLeafLog', leafLog }];
   if (plant.toleranceOffset !== state.plant.toleranceOffset) {
-    history.push(addStageEvent(plant, 'toleranceChanged', String(plant.toleranceOffset)));
+    // The openDate of a completed plant no longer advances, so it can precede leafLog.date.
+    const plantOnLogDate = { ...plant, openDate: leafLog.date };
+    history.push(addStageEvent(plantOnLogDate, 'toleranceChanged', String(plant.toleranceOffset)));
   }
   return { state: { ...state, plant, move }, history };
 }

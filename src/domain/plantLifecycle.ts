@@ -50,13 +50,14 @@ export function restartPlant(
   today: LocalDate,
   startDate: LocalDate = today
 ): PlantUpdate {
+  const isStillPaused = state.plant.status === 'paused' && startDate === today;
   const plant: Plant = {
     ...state.plant,
     startDate,
     openDate: today,
     currentDay: 1,
     pathLength: PATHS[state.plant.moveType].length,
-    status: 'active',
+    status: isStillPaused ? 'paused' : 'active',
     heldDayCount: 0,
     completedDate: null,
     aftercareEndDate: null,

@@ -12,9 +12,10 @@ function completeOnMoveDate({ plant }: PlantState, doneMove: DailyMove): PlantUp
     move: null,
     unmarkedMove: null,
   });
+  const discardedKinds = ['paused', 'skipped', 'completed'] as const;
   return {
     state: { ...state, plant: { ...state.plant, openDate: plant.openDate } },
-    history: [...history, removeStageEvent(plant, 'paused'), removeStageEvent(plant, 'skipped')],
+    history: [...discardedKinds.map((kind) => removeStageEvent(plant, kind)), ...history],
   };
 }
 
@@ -26,10 +27,14 @@ function advanceFromMove(
   // A cap from a stress log dated after doneMove is not cleared by it.
   const { recoveryCapMinutes } = move?.hasStressLog ? previousPlant : advancedPlant;
   const plant = { ...advancedPlant, recoveryCapMinutes };
-  return {
-    state: { plant, move, unmarkedMove: null },
-    history: plant.currentDay > doneMove.pathDay ? [addStageEvent(plant, 'advanced')] : [],
-  };
+
+  const history: HistoryChange[] = [];
+  if (plant.currentDay > doneMove.pathDay) history.push(addStageEvent(plant, 'advanced'));
+  if (move?.outcome === 'skipped') {
+    // The event is replaced because its detail is the path day.
+    history.push(removeStageEvent(plant, 'skipped'), addStageEvent(plant, 'skipped'));
+  }
+  return { state: { plant, move, unmarkedMove: null }, history };
 }
 
 /** Returns the state that marking unmarkedMove done on its own date would have given. */
