@@ -1,18 +1,15 @@
 import { calculateMinutes } from './calculateMinutes';
-import { calculateExposure, endsOutdoors } from './paths';
+import { calculateExposure } from './paths';
 import { buildPauseReason, selectReason } from './selectReason';
 import type { MoveAdvice, Reason } from './types/move';
 import type { Plant } from './types/plant';
 import type { Conditions } from './types/weather';
-import { BRING_IN_THRESHOLDS_C, findPauseCode, getNightLowC, isNightTooCold } from './weatherRules';
+import { findPauseCode, isTooColdToStayOut } from './weatherRules';
 
 function shouldBringIn(plant: Plant, weather: Conditions, minutesOutside: number): boolean {
   if (plant.moveType === 'windowChange') return false;
-  if (minutesOutside === 0 || isNightTooCold(plant, weather)) return true;
-  if (plant.currentDay === plant.pathLength && endsOutdoors(plant.moveType)) {
-    return getNightLowC(weather) <= BRING_IN_THRESHOLDS_C[plant.frostSensitivity];
-  }
-  return plant.moveType === 'setOut';
+  if (minutesOutside === 0 || isTooColdToStayOut(plant, weather)) return true;
+  return plant.moveType === 'setOut' && plant.currentDay < plant.pathLength;
 }
 
 function buildIndoorMove(plant: Plant, reason: Reason): MoveAdvice {

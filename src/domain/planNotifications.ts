@@ -98,7 +98,8 @@ export function planNotifications(garden: Garden): PlannedNotification[] {
     return planDate(garden, date, states);
   });
 
-  const promptDate = findOpenAppPromptDate(garden.plants, dates[dates.length - 1]);
+  const lastStates = projections.map((projection) => projection[dates.length - 1]);
+  const promptDate = findOpenAppPromptDate(lastStates, dates[dates.length - 1]);
   if (!promptDate) return notifications;
   const prompt = buildNotification(promptDate, OPEN_APP_PROMPT_TIME, { kind: 'openAppPrompt' });
   return [...notifications, prompt];

@@ -2,6 +2,7 @@ import type { DailyMove } from './types/move';
 import type { Origin, Plant } from './types/plant';
 import type { Conditions } from './types/weather';
 import { classifyWind } from './weatherForm';
+import { isNightTooCold } from './weatherRules';
 
 const EARLY_DAY_COUNT = 2;
 const LATE_DAY_COUNT = 2;
@@ -31,6 +32,7 @@ export function selectCareTip(
   weather: Conditions | undefined
 ): CareTip {
   const isEarly = move.pathDay <= EARLY_DAY_COUNT;
+  const isLate = move.pathDay > plant.pathLength - LATE_DAY_COUNT;
   const isOutside = move.minutesOutside > 0;
   const wind = weather ? classifyWind(weather) : 'calm';
 
@@ -44,6 +46,6 @@ export function selectCareTip(
   if (plant.moveType === 'newArrival' && isEarly) return 'quarantine';
   if (!isOutside) return 'indoors';
   if (isEarly) return `origin.${plant.origin}`;
-  if (move.pathDay > plant.pathLength - LATE_DAY_COUNT) return 'transplant';
+  if (isLate && weather && !isNightTooCold(plant, weather)) return 'transplant';
   return wind === 'breezy' ? 'breeze' : 'watering';
 }

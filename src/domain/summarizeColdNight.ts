@@ -1,15 +1,12 @@
 import { needsColdProtection } from './aftercare';
 import type { PlantState } from './types/garden';
-import type { Reason } from './types/move';
 import type { Conditions } from './types/weather';
-import { isNightTooCold } from './weatherRules';
-
-const COLD_REASON_CODES: Reason['code'][] = ['frost', 'coldDay', 'lastDayBringIn'];
+import { isTooColdToStayOut } from './weatherRules';
 
 export interface ColdNight {
-  /** Every plant that comes in tonight, and every completed plant that needs protection. */
+  /** Every plant that comes in tonight, and every plant without a move that needs protection. */
   plantNames: string[];
-  /** The subset of plantNames that is complete, and can be covered instead. */
+  /** The subset of plantNames that has no move, and can be covered instead. */
   aftercareNames: string[];
   weather: Conditions;
 }
@@ -29,8 +26,7 @@ export function summarizeColdNight(
     (state) => state.move?.bringInTonight || needsColdProtection(state, weather)
   );
   const isCausedByCold = affectedStates.some(
-    ({ plant, move }) =>
-      isNightTooCold(plant, weather) || (move && COLD_REASON_CODES.includes(move.reason.code))
+    ({ plant, move }) => isTooColdToStayOut(plant, weather) || move?.reason.code === 'coldDay'
   );
   if (!isCausedByCold) return null;
 

@@ -1,3 +1,4 @@
+import { endsOutdoors } from './paths';
 import type { PauseCode } from './types/move';
 import type { FrostSensitivity, Plant } from './types/plant';
 import type { Conditions } from './types/weather';
@@ -50,6 +51,13 @@ export function getNightLowC(weather: Conditions): number {
 export function isNightTooCold(plant: Plant, weather: Conditions): boolean {
   const marginC = plant.isColdDamaged ? COLD_DAMAGE_MARGIN_C : 0;
   return getNightLowC(weather) < BRING_IN_THRESHOLDS_C[plant.frostSensitivity] + marginC;
+}
+
+/** On the last day of a path that ends outdoors, a low equal to the threshold is also too cold. */
+export function isTooColdToStayOut(plant: Plant, weather: Conditions): boolean {
+  const isLastDay = plant.currentDay === plant.pathLength && endsOutdoors(plant.moveType);
+  const isAtThreshold = getNightLowC(weather) === BRING_IN_THRESHOLDS_C[plant.frostSensitivity];
+  return isNightTooCold(plant, weather) || (isLastDay && isAtThreshold);
 }
 
 /** Returns the first cause that pauses the plant, or null. Pauses use lowC without the margin. */
