@@ -25,10 +25,11 @@ export function previewWeatherEffect(
 ): WeatherEffect {
   const { garden } = recalculateGarden(addWeatherEntries(savedGarden, entries), now);
   const { today, weatherByDate } = garden;
+  // dates is empty when date is before today, so that no plant is listed.
   const dates = listDates(today, countDaysBetween(today, date) + 1);
-  const states = garden.plants.map((state) => {
+  const states = garden.plants.flatMap((state) => {
     const assumption = isPlantReadOnly(garden, state.plant) ? 'readOnly' : 'done';
-    return projectPlant(state, dates, weatherByDate, assumption)[dates.length - 1];
+    return projectPlant(state, dates, weatherByDate, assumption).slice(-1);
   });
 
   const unpausedStates = states.filter(({ move }) => move && !move.paused);

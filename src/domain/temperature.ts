@@ -26,15 +26,19 @@ export function convertToCelsius(temperature: number, units: Units): number {
   return roundToDecimals(units === 'celsius' ? temperature : ((temperature - 32) * 5) / 9, 2);
 }
 
+// Replaced before NFKC normalization, which would turn "1⁰" into "10".
+const DEGREE_SIGN_VARIANTS = /[º˚⁰]/g;
+const INVISIBLE_CHARACTERS = /[\u200B-\u200F]/g;
 const TEMPERATURE_PATTERN = /^([+-]?)\s*(\d+\.?\d*|\.\d+)\s*([cf]?)$/;
 const UNITS_BY_SUFFIX: Partial<Record<string, Units>> = { c: 'celsius', f: 'fahrenheit' };
 
 /** Accepts a decimal comma, any dash as minus, and a degree sign. A C or F suffix overrides units. */
 export function parseTemperature(text: string, units: Units): ParsedTemperature {
   const normalizedText = text
-    .replace(/[º˚]/g, '°')
+    .replace(DEGREE_SIGN_VARIANTS, '°')
     .normalize('NFKC')
-    .replace('°', ' ')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/°|deg(rees?)?/i, ' ')
     .replace(/[−‐‒–—]/, '-')
     .replace(',', '.')
     .trim()
