@@ -41,6 +41,11 @@ export function findPlantPreset(name: string): PlantPreset | null {
   return findExactMatches(normalizeText(name))[0]?.preset ?? null;
 }
 
+/** True when `name` contains the name or an alias of `preset` as whole words. */
+export function containsPresetName(name: string, preset: PlantPreset): boolean {
+  return findEmbeddedMatches(normalizeText(name)).some((entry) => entry.preset === preset);
+}
+
 function findExactMatches(query: string): IndexEntry[] {
   const unspacedQuery = removeSpaces(query);
   return SEARCH_INDEX.filter((entry) => entry.unspacedTerms.includes(unspacedQuery));

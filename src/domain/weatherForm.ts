@@ -54,20 +54,25 @@ export function classifyWind(weather: Conditions): Wind {
   return weather.maxWindKmh >= MIN_BREEZY_KMH ? 'breezy' : 'calm';
 }
 
+/** A confirmed temperature keeps one decimal. Any other is shown in whole degrees. */
+export function formatTemperatureText(
+  temperatureC: number,
+  units: Units,
+  isConfirmed: boolean
+): string {
+  return String(roundToDecimals(convertFromCelsius(temperatureC, units), isConfirmed ? 1 : 0));
+}
+
 /** Returns a form that holds the current values for date. */
 export function createWeatherForm(garden: Garden, date: LocalDate): WeatherForm {
   const weather = garden.weatherByDate[date];
   const { isLowConfirmed = false, isHighConfirmed = false } = findWeatherEntry(garden, date) ?? {};
-
-  function formatField(temperatureC: number, isConfirmed: boolean): string {
-    const temperature = convertFromCelsius(temperatureC, garden.settings.units);
-    return String(roundToDecimals(temperature, isConfirmed ? 1 : 0));
-  }
+  const { units } = garden.settings;
 
   return {
     date,
-    lowText: weather ? formatField(weather.lowC, isLowConfirmed) : '',
-    highText: weather ? formatField(weather.highC, isHighConfirmed) : '',
+    lowText: weather ? formatTemperatureText(weather.lowC, units, isLowConfirmed) : '',
+    highText: weather ? formatTemperatureText(weather.highC, units, isHighConfirmed) : '',
     isLowConfirmed,
     isHighConfirmed,
     sky: weather ? classifySky(weather) : 'mixed',

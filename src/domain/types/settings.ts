@@ -7,7 +7,7 @@ export type LocationMode = 'device' | 'manual';
 /** The position is that of the bundled place. The device position is never stored. */
 export interface SavedPlace extends Position {
   placeName: string;
-  /** Distance from the device when the place was chosen. Null in manual mode. */
+  /** Distance from the device when the place was chosen. Null when it was searched for. */
   distanceKm: number | null;
 }
 

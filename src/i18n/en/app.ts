@@ -93,6 +93,9 @@ export const appText = {
     completedPlants: 'Completed plants',
     completedEmptyTitle: 'No completed plants',
     completedEmptyMessage: 'A plant appears here when it finishes its path.',
-    watchedPlants: { one: 'Watching the nights for 1', other: 'Watching the nights for %{count}' },
+    watchedPlants: {
+      one: 'Watching the nights for 1 plant',
+      other: 'Watching the nights for %{count} plants',
+    },
   },
 };

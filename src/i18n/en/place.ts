@@ -26,7 +26,6 @@ export const placeText = {
     distantConfirm: 'Use %{name}',
     distantDecline: 'Pick another place',
     distance: '%{distance} from you',
-    selected: 'Using %{placeName}, %{distance} from you',
   },
   placeSearch: {
     title: 'Choose a place',

@@ -2,6 +2,7 @@ export const settingsText = {
   settings: {
     title: 'Settings',
     weatherSection: 'Weather',
+    locationHint: "Read once, so trips don't move it",
     manualPlace: 'Chosen by you',
     units: 'Units',
     notificationSection: 'Reminders and alerts',
@@ -10,8 +11,6 @@ export const settingsText = {
     bringInTime: 'Bring in',
     frostAlerts: 'Frost alerts',
     heatAlerts: 'Heat alerts',
-    setTime: 'Set time',
-    exactAlarms: 'Alarm access',
     notificationsDeniedTitle: 'Notifications are off for Sunstep',
     notificationsDeniedMessage:
       "Reminders and alerts stay off until you allow them in your phone's settings.",

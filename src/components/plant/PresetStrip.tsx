@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import type { PlantPreset } from '../../domain/types/plant';
+import { radius, spacing } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/useTheme';
+import { PlantIllustration } from '../illustrations/PlantIllustration';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  presets: PlantPreset[];
+  selectedPreset: PlantPreset | null;
+  onSelect(preset: PlantPreset): void;
+}
+
+export function PresetStrip({ presets, selectedPreset, onSelect }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {presets.map((preset) => {
+        const isSelected = preset.name === selectedPreset?.name;
+        return (
+          <Touchable
+            key={preset.name}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(preset)}
+            style={[styles.tile, isSelected && styles.selectedTile]}
+          >
+            <PlantIllustration illustration={preset.illustration} size={48} />
+            <AppText variant="caption">{preset.name}</AppText>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  strip: { marginHorizontal: -spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  tile: {
+    alignItems: 'center',
+    gap: 2,
+    minWidth: 76,
+    padding: spacing.sm,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radius.field,
+    backgroundColor: colors.surface,
+  },
+  selectedTile: { borderColor: colors.primary, backgroundColor: colors.primarySurface },
+}));

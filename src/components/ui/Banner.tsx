@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing } from '../../theme/metrics';
+import { type Tone, TONES } from '../../theme/tones';
+import { useTheme } from '../../theme/useTheme';
+import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  tone: Tone;
+  icon: IconName;
+  title?: string;
+  message?: string;
+  actions?: ButtonAction[];
+}
+
+export function Banner({ tone, icon, title, message, actions = [] }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  const hasActions = actions.length > 0;
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        hasActions && styles.topAligned,
+        { backgroundColor: colors[background] },
+      ]}
+    >
+      <Icon name={icon} color={foreground} />
+      <View style={styles.content}>
+        {title !== undefined && (
+          <AppText variant="label" color={foreground}>
+            {title}
+          </AppText>
+        )}
+        {message !== undefined && (
+          <AppText variant="caption" color={foreground}>
+            {message}
+          </AppText>
+        )}
+        {hasActions && (
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button
+                key={action.label}
+                variant="surface"
+                isSmall
+                style={styles.action}
+                {...action}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.field,
+  },
+  topAligned: { alignItems: 'flex-start' },
+  content: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  action: { minWidth: 72 },
+});
