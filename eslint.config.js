@@ -4,7 +4,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 
 /** The directories under src/ that each directory may import, besides itself. */
 const ALLOWED_IMPORTS = {
-  navigation: ['screens', 'hooks', 'components', 'i18n', 'theme', 'domain'],
+  navigation: ['screens', 'hooks', 'store', 'components', 'i18n', 'theme', 'domain'],
   screens: ['hooks', 'store', 'components', 'i18n', 'theme', 'domain'],
   hooks: ['store', 'services', 'i18n', 'theme', 'domain'],
   store: ['services', 'storage', 'i18n', 'domain'],

@@ -1,6 +1,6 @@
-import { canStartTimer } from '../domain/exposureTimer';
+import { canStartTimer, getTimer } from '../domain/exposureTimer';
 import { isPlantReadOnly } from '../domain/freeLimit';
-import { isMarkable } from '../domain/moveOutcome';
+import { isMarkable, isSuspended } from '../domain/moveOutcome';
 import { isArchived } from '../domain/plantStatus';
 import type { PlantState } from '../domain/types/garden';
 import type { Settings } from '../domain/types/settings';
@@ -9,6 +9,14 @@ import type { PlannerState } from './plannerState';
 
 export function selectSettings({ garden }: PlannerState): Settings {
   return garden.settings;
+}
+
+export function selectIsOnboarded({ garden }: PlannerState): boolean {
+  return garden.settings.place !== null;
+}
+
+export function selectIsPro({ garden }: PlannerState): boolean {
+  return garden.settings.isPro;
 }
 
 export function selectTodayWeather({ garden }: PlannerState): MergedWeather | undefined {
@@ -56,4 +64,13 @@ export function selectPlantsToPutOut(state: PlannerState): PlantState[] {
 
 export function selectUnmarkedPlants(state: PlannerState): PlantState[] {
   return selectEditablePlants(state).filter(({ unmarkedMove }) => unmarkedMove !== null);
+}
+
+/** True when at least two editable plants have a move that counts today, marked or not. */
+export function selectHasSeveralMoves(state: PlannerState): boolean {
+  return selectEditablePlants(state).filter(({ move }) => move && !isSuspended(move)).length > 1;
+}
+
+export function selectHasRunningTimer({ garden }: PlannerState): boolean {
+  return garden.plants.some(({ move }) => getTimer(move) !== null);
 }

@@ -3,6 +3,8 @@ import type { ActionContext } from '../createActionContext';
 
 export interface SettingsActions {
   setUnits(units: Units): Promise<boolean>;
+  /** Keeps the saved place. */
+  setManualLocationMode(): Promise<boolean>;
   openAppSettings(): Promise<void>;
   openExactAlarmSettings(): Promise<void>;
 }
@@ -17,6 +19,7 @@ export function createSettingsActions(context: ActionContext): SettingsActions {
 
   return {
     setUnits: (units) => runAction(() => commitSettings({ units })),
+    setManualLocationMode: () => runAction(() => commitSettings({ locationMode: 'manual' })),
     openAppSettings: () => systemSettings.openAppSettings().catch(reportFailure),
     openExactAlarmSettings: () => systemSettings.openExactAlarmSettings().catch(reportFailure),
   };

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { isBroughtInByMargin } from '../../domain/calculateDailyMove';
+import type { PlantState } from '../../domain/types/garden';
+import { useActions, usePlanner } from '../../hooks/usePlanner';
+import { useDisplay } from '../../i18n/DisplayContext';
+import { formatNightLow } from '../../i18n/formatNotification';
+import { translate } from '../../i18n/translate';
+import { selectForecastStatus, selectTodayWeather } from '../../store/selectors';
+import { useAppNavigation } from '../routes';
+import { SeasonNotice } from './SeasonNotice';
+
+/** Returns the follow-up to a move that missing or typical weather decided, or null. */
+export function useMoveNotice({ plant, move }: PlantState): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { refreshForecast } = useActions();
+  const { units } = useDisplay();
+  const weather = usePlanner(selectTodayWeather);
+  const forecastStatus = usePlanner(selectForecastStatus);
+  if (!move || forecastStatus === 'loading') return null;
+
+  if (!weather) {
+    return (
+      <Button
+        variant="secondary"
+        isSmall
+        icon="refresh"
+        label={translate('common.retry')}
+        onPress={refreshForecast}
+      />
+    );
+  }
+
+  const hasTypicalTemperatureReason = 'temperatureC' in move.reason && move.reason.isTypical;
+  if (move.paused && hasTypicalTemperatureReason && plant.moveType !== 'windowChange') {
+    return <SeasonNotice plant={plant} />;
+  }
+  if (!isBroughtInByMargin(plant, weather)) return null;
+
+  const action = {
+    label: translate('coldNight.enterLow'),
+    onPress: (): void => navigation.navigate('EnterWeather'),
+  };
+  // A night reason already says how low the nights can drop.
+  if (hasTypicalTemperatureReason)
+    return <Button variant="secondary" isSmall icon="thermometer-outline" {...action} />;
+  return (
+    <Banner
+      tone="cold"
+      icon="moon-outline"
+      message={`${formatNightLow(weather, units)}.`}
+      actions={[action]}
+    />
+  );
+}
