@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { createDevEnvironment } from './createDevEnvironment';
+import { DevApp } from './DevApp';
+
+const environment = createDevEnvironment();
+
+registerRootComponent(() => <DevApp environment={environment} />);
