@@ -8,4 +8,5 @@ function rebasePath(_key, value) {
 module.exports = {
   ...JSON.parse(JSON.stringify(rootConfig), rebasePath),
   platforms: [...rootConfig.platforms, 'web'],
+  web: { favicon: '../assets/splash-icon.png' },
 };

@@ -90,6 +90,7 @@ export function AddPlantScreen({ navigation }: ScreenProps<'AddPlant'>): ReactEl
         <Button label={translate('plantForm.save')} isBusy={form.isSaving} onPress={handleSave} />
       }
     >
+      <PlaceLine />
       <PlantNameField name={details.name} wasSubmitted={form.wasSubmitted} onChange={changeName} />
       {suggestedPresets.length > 0 ? (
         <PresetStrip
@@ -106,7 +107,6 @@ export function AddPlantScreen({ navigation }: ScreenProps<'AddPlant'>): ReactEl
         reachedDay={{ value: reachedDay, onChange: setReachedDay }}
         moveAdvice={moveAdvice}
       />
-      <PlaceLine />
       <DiscardDialog {...form.discardPrompt} />
     </ScrollScreen>
   );

@@ -22,7 +22,7 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>): ReactEl
   return (
     <ScrollScreen
       header={<ScreenHeader onExit={navigation.goBack} />}
-      hero={<GardenHero illustrations={['spike', 'tree', 'leafy']} reservedHeight={420} />}
+      hero={<GardenHero illustrations={['spike', 'tree', 'leafy']} reservedHeight={380} />}
       footer={
         <>
           <Button

@@ -10,7 +10,7 @@ import type { ScreenProps } from './routes';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   return (
     <ScrollScreen
-      hero={<GardenHero illustrations={['herb', 'fruiting', 'flower']} reservedHeight={390} />}
+      hero={<GardenHero illustrations={['herb', 'fruiting', 'flower']} reservedHeight={380} />}
       footer={
         <Button
           label={translate('onboarding.start')}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/useTheme';
+import { hideToast } from './toasts';
 import { useContentStyle } from './useContentStyle';
 
 // Space under the focused field for its counter and its error message.
@@ -28,6 +29,9 @@ export function ScrollScreen({ header, hero, footer, scrollRef, children }: Prop
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+
+  // A toast from the previous screen would cover the footer.
+  useEffect(hideToast, []);
 
   return (
     <View style={styles.screen}>

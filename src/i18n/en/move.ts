@@ -39,8 +39,8 @@ export const moveText = {
       typical: 'Too cold, %{month} days here average %{temperature}: stay indoors today.',
     },
     coldNight: {
-      actual: 'Cold night, low of %{temperature}: bring it in.',
-      typical: 'Nights here can drop to %{degrees} in %{month}: bring it in.',
+      actual: 'Low of %{temperature}: bring it in for the night.',
+      typical: 'Nights here can drop to %{degrees} in %{month}: bring it in tonight.',
     },
     lastDayStayOut: {
       actual: 'Last day, low of %{temperature}: it can stay out tonight.',
@@ -48,7 +48,7 @@ export const moveText = {
     },
     lastDayBringIn: {
       actual: 'Last day, but with a low of %{temperature}: bring it in tonight.',
-      typical: 'Last day. Nights here can drop to %{degrees} in %{month}: bring it in.',
+      typical: 'Last day. Nights here can drop to %{degrees} in %{month}: bring it in tonight.',
     },
     clear: {
       actual: 'Clear and UV %{uvIndex}: %{effect}.',
@@ -73,12 +73,12 @@ export const moveText = {
     },
     storm: 'Storm: stay indoors today.',
     recovery: 'Leaves were stressed: a shorter spell while it recovers.',
-    recoveryRest: 'Leaves were stressed: a day of rest indoors.',
+    recoveryRest: 'Leaves were stressed: a day of rest indoors. Mark it done to go on.',
     lastDayIndoors: 'Last day: it stays indoors from now on.',
     lastDayWindow: 'Last day: it can stay in the bright spot.',
     toleranceLowered: 'Its leaves showed stress before: a gentler step.',
     toleranceRaised: 'Its leaves look healthy: a slightly bigger step.',
-    ordinaryStep: 'Nothing to adjust for: a regular step along the path.',
+    ordinaryStep: 'A regular step along the path.',
     noForecast: 'Keep it indoors until there is weather to plan from.',
   },
   timer: {
@@ -101,7 +101,7 @@ export const moveText = {
   notifications: {
     channelName: 'Plant reminders and alerts',
     putOutReminder: {
-      title: { one: 'Put 1 plant out', other: 'Put %{count} plants out' },
+      title: { one: 'Time to move 1 plant', other: 'Time to move %{count} plants' },
       body: "%{names}. Open Sunstep for today's minutes.",
     },
     bringInReminder: {

@@ -6,7 +6,7 @@ export const placeText = {
     start: 'Get started',
   },
   location: {
-    title: 'Where do your plants live?',
+    title: 'Where is your garden?',
     message: 'Sunstep plans from the typical weather of the nearest town that it knows.',
     privacy: 'Your location never leaves this phone.',
     useDevice: 'Use my location',

@@ -56,8 +56,8 @@ export const plantText = {
     changeMoveConfirm: 'Save and restart',
   },
   season: {
-    setOutStart: 'It can usually start going out around %{date} here.',
-    bringInStart: 'Bring-in usually starts around %{date} here.',
+    setOutStart: 'Here it can usually start around %{date}.',
+    bringInStart: 'Here bring-in usually starts around %{date}.',
     mildestStart:
       'Nights here rarely stay warm enough for it. The mildest weeks start around %{date}.',
     neverWarm: 'Nights here rarely stay warm enough for it. Plan to keep it under cover.',

@@ -2,7 +2,7 @@ export const settingsText = {
   settings: {
     title: 'Settings',
     weatherSection: 'Weather',
-    locationHint: "Read once, so trips don't move it",
+    locationHint: 'Checked when you turn this on',
     manualPlace: 'Chosen by you',
     units: 'Units',
     notificationSection: 'Reminders and alerts',
@@ -52,7 +52,7 @@ export const settingsText = {
   paywall: {
     title: 'Sunstep Pro',
     badge: 'Pro',
-    subtitle: 'For the whole windowsill.',
+    subtitle: 'One plant is free. Pro is for the whole windowsill.',
     plants: { title: 'All your plants', message: 'Each at its own stage' },
     alerts: { title: 'Frost and heat alerts', message: 'How many to bring in tonight' },
     reminders: { title: 'Daily reminders', message: 'Put out and bring in, at your times' },

@@ -61,7 +61,7 @@ export function WeatherSettings(): ReactElement {
           icon="location-outline"
           title={placeName}
           subtitle={
-            distanceKm === null
+            locationMode === 'manual' || distanceKm === null
               ? translate('settings.manualPlace')
               : translate('location.distance', { distance: formatDistance(distanceKm, units) })
           }
