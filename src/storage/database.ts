@@ -45,7 +45,8 @@ export function createDatabase(driver: SqlDriver): Database {
         await task(connection);
         await connection.execAsync('COMMIT');
       } catch (error) {
-        await connection.execAsync('ROLLBACK');
+        // SQLite rolls back by itself on a full disk. SAVEPOINT keeps ROLLBACK valid in that case.
+        await connection.execAsync('SAVEPOINT before_rollback; ROLLBACK');
         throw error;
       }
     });

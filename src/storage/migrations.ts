@@ -14,6 +14,7 @@ CREATE TABLE settings (
   reminders INTEGER NOT NULL CHECK (reminders IN (0, 1)),
   isPro INTEGER NOT NULL CHECK (isPro IN (0, 1)),
   purchaseRef TEXT,
+  CHECK (putOutTime < bringInTime AND bringInTime < '24:00'),
   CHECK ((placeName IS NULL) = (lat IS NULL) AND (lat IS NULL) = (lon IS NULL))
 ) STRICT;
 
@@ -37,7 +38,7 @@ CREATE TABLE plants (
   recoveryCapMinutes INTEGER CHECK (recoveryCapMinutes >= 0),
   isColdDamaged INTEGER NOT NULL CHECK (isColdDamaged = (coldDamageDate IS NOT NULL)),
   coldDamageDate TEXT,
-  openDate TEXT NOT NULL,
+  openDate TEXT NOT NULL CHECK (openDate IS date(openDate)),
   unmarkedDate TEXT,
   completedDate TEXT CHECK ((completedDate IS NOT NULL) = (status = 'complete')),
   aftercareEndDate TEXT,
