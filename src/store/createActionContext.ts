@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import isDeepEqual from 'fast-deep-equal';
 import type { Instant } from '../domain/dates';
 import { exceedsFreeLimit } from '../domain/freeLimit';
 import { processElapsedDays } from '../domain/processElapsedDays';
@@ -11,7 +12,7 @@ import { saveGardenUpdate } from '../storage/saveGardenUpdate';
 import { createNotificationSync, type NotificationSync } from './createNotificationSync';
 import { getToday } from './getToday';
 import type { StateStore } from './plannerState';
-import { assertPlantsEditable, RefusalError } from './refusals';
+import { assertPlantsEditable, assertPro, RefusalError } from './refusals';
 
 type ActionTask = (garden: Garden, now: Instant) => Promise<void>;
 type PlantUpdater = (state: PlantState, garden: Garden, now: Instant) => PlantUpdate;
@@ -25,6 +26,8 @@ export interface ActionContext {
   runExclusive(task: () => Promise<void>): Promise<void>;
   /** Queues task on an up-to-date garden. Resolves to false, and sets state.failure, if it fails. */
   runAction(task: ActionTask): Promise<boolean>;
+  /** Runs an action that is refused without Pro. */
+  runProAction(task: ActionTask): Promise<boolean>;
   /** Runs an action that applies updatePlant to each of plantIds, unless one is read-only. */
   runPlantAction(plantIds: string[], updatePlant: PlantUpdater): Promise<boolean>;
   /** Recalculates the moves, writes in one transaction, and then updates the state. */
@@ -51,10 +54,11 @@ export function createActionContext(services: Services, store: StateStore): Acti
     void notificationSync.syncNotifications();
   }
 
-  function commitSettings(changes: Partial<Settings>): Promise<void> {
+  async function commitSettings(changes: Partial<Settings>): Promise<void> {
     const { garden } = store.getState();
     const settings = { ...garden.settings, ...changes };
-    return commitUpdate({ garden: { ...garden, settings }, history: [] });
+    if (isDeepEqual(settings, garden.settings)) return;
+    await commitUpdate({ garden: { ...garden, settings }, history: [] });
   }
 
   function commitElapsedDays(): Promise<void> {
@@ -65,7 +69,11 @@ export function createActionContext(services: Services, store: StateStore): Acti
   async function runAction(task: ActionTask): Promise<boolean> {
     try {
       await mutex.runExclusive(async () => {
-        if (store.getState().garden.today !== getToday(clock)) await commitElapsedDays();
+        const { launchStatus, garden } = store.getState();
+        // A write from a garden that was not loaded would overwrite the stored one.
+        if (launchStatus !== 'ready')
+          throw new Error(`launchStatus must be ready, got ${launchStatus}`);
+        if (garden.today !== getToday(clock)) await commitElapsedDays();
         await task(store.getState().garden, clock.getNow());
       });
       return true;
@@ -74,6 +82,13 @@ export function createActionContext(services: Services, store: StateStore): Acti
       store.setState({ failure: { code, cause } });
       return false;
     }
+  }
+
+  function runProAction(task: ActionTask): Promise<boolean> {
+    return runAction((garden, now) => {
+      assertPro(garden);
+      return task(garden, now);
+    });
   }
 
   function runPlantAction(plantIds: string[], updatePlant: PlantUpdater): Promise<boolean> {
@@ -94,6 +109,7 @@ export function createActionContext(services: Services, store: StateStore): Acti
     notificationSync,
     runExclusive: (task) => mutex.runExclusive(task),
     runAction,
+    runProAction,
     runPlantAction,
     commitUpdate,
     commitSettings,

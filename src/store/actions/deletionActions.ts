@@ -1,6 +1,7 @@
 import { createEmptyGarden } from '../../domain/createEmptyGarden';
 import { purgeDeletedContent, resetDatabase } from '../../storage/prepareDatabase';
 import type { ActionContext } from '../createActionContext';
+import { deduplicateCalls } from '../deduplicateCalls';
 import { getToday } from '../getToday';
 import type { FailureCode } from '../plannerState';
 import type { LifecycleActions } from './lifecycleActions';
@@ -51,5 +52,5 @@ export function createDeletionActions(
     return isDeleted;
   }
 
-  return { deleteAllData, deleteDatabaseFile };
+  return { deleteAllData, deleteDatabaseFile: deduplicateCalls(deleteDatabaseFile) };
 }

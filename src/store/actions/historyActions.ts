@@ -13,7 +13,8 @@ import {
 } from '../../storage/repositories/noteRepository';
 import { readStageEvents } from '../../storage/repositories/stageEventRepository';
 import type { ActionContext } from '../createActionContext';
-import { assertPlantsEditable, assertPro } from '../refusals';
+import { deduplicateCalls } from '../deduplicateCalls';
+import { assertPlantsEditable } from '../refusals';
 
 // SQLite reads a negative LIMIT as no limit.
 const NO_LIMIT = -1;
@@ -28,8 +29,8 @@ export interface HistoryActions {
 }
 
 export function createHistoryActions(context: ActionContext): HistoryActions {
-  const { store, runAction, commitUpdate } = context;
-  const { database, clock } = context.services;
+  const { store, runProAction, commitUpdate } = context;
+  const { database } = context.services;
 
   function readHistory(plantId: string, limit = NO_LIMIT): Promise<PlantHistory> {
     return database.runExclusive(async (connection) => ({
@@ -40,8 +41,7 @@ export function createHistoryActions(context: ActionContext): HistoryActions {
   }
 
   function addLeafLog(plantId: string, condition: LeafCondition, note: string): Promise<boolean> {
-    return runAction(async (garden, now) => {
-      assertPro(garden);
+    return runProAction(async (garden, now) => {
       assertPlantsEditable(garden, new Set([plantId]));
       const latestMinutes = await database.runExclusive((connection) =>
         readLatestNonZeroMinutes(connection, plantId)
@@ -57,25 +57,30 @@ export function createHistoryActions(context: ActionContext): HistoryActions {
     });
   }
 
-  function runNoteAction(
+  async function commitNote(
     writeNote: (connection: SqlConnection) => Promise<void>
-  ): Promise<boolean> {
-    return runAction(async (garden) => {
-      assertPro(garden);
-      await database.runTransaction(writeNote);
-      store.setState((state) => ({ historyVersion: state.historyVersion + 1 }));
+  ): Promise<void> {
+    await database.runTransaction(writeNote);
+    store.setState((state) => ({ historyVersion: state.historyVersion + 1 }));
+  }
+
+  function addNote(plantId: string, text: string): Promise<boolean> {
+    return runProAction((garden, now) => {
+      assertPlantsEditable(garden, new Set([plantId]));
+      const note = { plantId, createdAt: now, text: normalizeText(text) };
+      return commitNote((connection) => insertNote(connection, note));
     });
   }
 
   return {
     readHistory,
-    addLeafLog,
-    addNote: (plantId, text) =>
-      runNoteAction((connection) =>
-        insertNote(connection, { plantId, createdAt: clock.getNow(), text: normalizeText(text) })
-      ),
+    addLeafLog: deduplicateCalls(addLeafLog),
+    addNote: deduplicateCalls(addNote),
     editNote: (noteId, text) =>
-      runNoteAction((connection) => updateNoteText(connection, noteId, normalizeText(text))),
-    deleteNote: (noteId) => runNoteAction((connection) => deleteNote(connection, noteId)),
+      runProAction(() =>
+        commitNote((connection) => updateNoteText(connection, noteId, normalizeText(text)))
+      ),
+    deleteNote: (noteId) =>
+      runProAction(() => commitNote((connection) => deleteNote(connection, noteId))),
   };
 }

@@ -3,6 +3,7 @@ import { isForecastStale } from '../../domain/forecastCache';
 import { loadGarden } from '../../storage/loadGarden';
 import { NewerSchemaError, prepareDatabase } from '../../storage/prepareDatabase';
 import type { ActionContext } from '../createActionContext';
+import { deduplicateCalls } from '../deduplicateCalls';
 import { getToday } from '../getToday';
 import type { PurchaseActions } from './purchaseActions';
 import type { WeatherActions } from './weatherActions';
@@ -32,6 +33,7 @@ export function createLifecycleActions(
         const emptyGarden = createEmptyGarden(getToday(clock), systemSettings.getUnits());
         store.setState({ garden: await loadGarden(database, emptyGarden) });
         await commitElapsedDays();
+        store.setState({ launchStatus: 'ready' });
       });
     } catch (error) {
       store.setState({
@@ -39,7 +41,7 @@ export function createLifecycleActions(
       });
       return;
     }
-    store.setState({ launchStatus: 'ready' });
+    void syncNotifications();
     void refreshForecast();
     if (store.getState().garden.settings.isPro) void restorePurchase();
   }
@@ -77,7 +79,7 @@ export function createLifecycleActions(
   }
 
   return {
-    launchApp,
+    launchApp: deduplicateCalls(launchApp),
     handleClockTick: () => syncClock('tick'),
     handleForeground: () => syncClock('foreground'),
   };

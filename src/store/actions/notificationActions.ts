@@ -1,6 +1,6 @@
 import type { LocalTime } from '../../domain/dates';
 import type { ActionContext } from '../createActionContext';
-import { assertPro, RefusalError } from '../refusals';
+import { RefusalError } from '../refusals';
 
 export type NotificationToggle = 'reminders' | 'frostAlerts' | 'heatAlerts';
 export type ReminderTimeField = 'putOutTime' | 'bringInTime';
@@ -16,7 +16,7 @@ export interface NotificationActions {
 }
 
 export function createNotificationActions(context: ActionContext): NotificationActions {
-  const { services, store, runAction, commitSettings } = context;
+  const { services, store, runProAction, commitSettings } = context;
   const { syncNotifications } = context.notificationSync;
 
   async function requestNotificationPermission(): Promise<boolean> {
@@ -36,16 +36,13 @@ export function createNotificationActions(context: ActionContext): NotificationA
     toggle: NotificationToggle,
     isEnabled: boolean
   ): Promise<boolean> {
-    if (isEnabled && !(await requestNotificationPermission())) return false;
-    return runAction((garden) => {
-      assertPro(garden);
-      return commitSettings({ [toggle]: isEnabled });
-    });
+    const needsPermission = isEnabled && store.getState().garden.settings.isPro;
+    if (needsPermission && !(await requestNotificationPermission())) return false;
+    return runProAction(() => commitSettings({ [toggle]: isEnabled }));
   }
 
   function setReminderTime(field: ReminderTimeField, time: LocalTime): Promise<boolean> {
-    return runAction((garden) => {
-      assertPro(garden);
+    return runProAction((garden) => {
       const settings = { ...garden.settings, [field]: time };
       if (settings.putOutTime >= settings.bringInTime) throw new RefusalError('reminderOrder');
       return commitSettings(settings);

@@ -9,6 +9,7 @@ import {
 import { normalizeText } from '../../domain/textInput';
 import type { PlantDetails } from '../../domain/types/plant';
 import type { ActionContext } from '../createActionContext';
+import { deduplicateCalls } from '../deduplicateCalls';
 
 export interface PlantActions {
   /** reachedDay is the path day of a plant whose startDate is in the past. It defaults to 1. */
@@ -45,14 +46,16 @@ export function createPlantActions(context: ActionContext): PlantActions {
   }
 
   return {
-    addPlant,
-    editPlant: (plantId, details) =>
+    addPlant: deduplicateCalls(addPlant),
+    editPlant: deduplicateCalls((plantId, details) =>
       runPlantAction([plantId], (state, { today }) =>
         editPlant(state, normalizeDetails(details), today)
-      ),
+      )
+    ),
     deletePlant,
-    restartPlant: (plantId) =>
-      runPlantAction([plantId], (state, { today }) => restartPlant(state, today)),
+    restartPlant: deduplicateCalls((plantId) =>
+      runPlantAction([plantId], (state, { today }) => restartPlant(state, today))
+    ),
     completePlant: (plantId) => runPlantAction([plantId], completePlantEarly),
     endAftercare: (plantId) => runPlantAction([plantId], endAftercare),
   };

@@ -1,6 +1,7 @@
 import type { PurchaseResult, RestoreResult } from '../../services/types';
 import { withTimeout } from '../../services/withTimeout';
 import type { ActionContext } from '../createActionContext';
+import { deduplicateCalls } from '../deduplicateCalls';
 import type { NotificationActions } from './notificationActions';
 
 /** 'notSaved' means that the store confirmed the purchase and the write failed. */
@@ -22,7 +23,6 @@ export function createPurchaseActions(
 ): PurchaseActions {
   const { store, runAction, commitSettings } = context;
   const { purchaseGateway } = context.services;
-  let activePurchase: Promise<PurchaseStatus> | null = null;
 
   async function unlockPro(purchaseRef: string): Promise<boolean> {
     const isSaved = await runAction(() => commitSettings({ isPro: true, purchaseRef }));
@@ -34,17 +34,10 @@ export function createPurchaseActions(
     return isSaved;
   }
 
-  async function runPurchase(): Promise<PurchaseStatus> {
+  async function purchasePro(): Promise<PurchaseStatus> {
     const result = await purchaseGateway.purchasePro().catch(() => UNREACHABLE_RESULT);
     if (result.status !== 'purchased') return result.status;
     return (await unlockPro(result.purchaseRef)) ? 'purchased' : 'notSaved';
-  }
-
-  function purchasePro(): Promise<PurchaseStatus> {
-    activePurchase ??= runPurchase().finally(() => {
-      activePurchase = null;
-    });
-    return activePurchase;
   }
 
   async function restorePurchase(): Promise<PurchaseStatus> {
@@ -61,5 +54,8 @@ export function createPurchaseActions(
     return result.status;
   }
 
-  return { purchasePro, restorePurchase };
+  return {
+    purchasePro: deduplicateCalls(purchasePro),
+    restorePurchase: deduplicateCalls(restorePurchase),
+  };
 }
