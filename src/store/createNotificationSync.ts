@@ -4,7 +4,7 @@ import { DAY_MS } from '../domain/dates';
 import type { ScheduledNotification, Services } from '../services/types';
 import {
   deleteAlertRecord,
-  readSentAlertIds,
+  readAlertRecords,
   saveAlertRecord,
 } from '../storage/repositories/alertRepository';
 import { type DueNotification, listNotifications } from './listNotifications';
@@ -26,64 +26,74 @@ export function createNotificationSync(services: Services, store: StateStore): N
   // The content scheduled since launch, so that an unchanged notification is not scheduled again.
   const scheduledById = new Map<string, ScheduledNotification>();
 
+  function reportFailure(cause: unknown): void {
+    store.setState({ failure: { code: 'notificationFailed', cause } });
+  }
+
   async function cancelNotification(id: string): Promise<void> {
     await notificationScheduler.cancelNotification(id);
     scheduledById.delete(id);
-    await database.runExclusive((connection) => deleteAlertRecord(connection, id));
   }
 
-  async function scheduleNotification({ notification, category }: DueNotification): Promise<void> {
-    const { id, dueAt } = notification;
-    await notificationScheduler.scheduleNotification(notification);
+  async function submitNotification({ notification, category }: DueNotification): Promise<void> {
+    const { dueAt, ...message } = notification;
+    if (dueAt > clock.getNow()) {
+      await notificationScheduler.scheduleNotification(notification);
+    } else if (category === 'alert') {
+      await notificationScheduler.cancelNotification(message.id);
+      await pushGateway.send(message);
+    }
     if (category === 'alert') {
-      await database.runExclusive((connection) => saveAlertRecord(connection, id, dueAt));
+      await database.runExclusive((connection) => saveAlertRecord(connection, message.id, dueAt));
     }
-    scheduledById.set(id, notification);
+    scheduledById.set(message.id, notification);
   }
 
-  async function sendLateAlert({ id, title, body }: ScheduledNotification): Promise<void> {
-    await notificationScheduler.cancelNotification(id);
-    await pushGateway.send({ id, title, body });
-    await database.runExclusive((connection) => saveAlertRecord(connection, id, clock.getNow()));
-  }
-
-  async function applyNotifications(dueNotifications: DueNotification[]): Promise<void> {
+  /** Reports a step that fails and continues, so that no failure blocks a later frost alert. */
+  async function applyNotifications(notifications: DueNotification[]): Promise<void> {
     const scheduledIds = await notificationScheduler.getScheduledIds();
-    const dueIds = dueNotifications.map(({ notification }) => notification.id);
-    for (const id of scheduledIds) {
-      if (!dueIds.includes(id)) await cancelNotification(id);
-    }
-
     const now = clock.getNow();
-    const sentAlertIds = await database.runExclusive((connection) =>
-      readSentAlertIds(connection, now - SENT_ALERT_WINDOW_MS, now)
+    const alertRecords = await database.runExclusive((connection) =>
+      readAlertRecords(connection, now - SENT_ALERT_WINDOW_MS)
     );
-    for (const dueNotification of dueNotifications) {
-      const { notification, category } = dueNotification;
-      const { id, dueAt } = notification;
-      const isUnchanged =
-        scheduledIds.includes(id) && isDeepEqual(scheduledById.get(id), notification);
-      if (isUnchanged || sentAlertIds.includes(id)) continue;
+    const dueNotifications = notifications.filter(
+      ({ notification, category }) => category !== 'reminder' || notification.dueAt > now
+    );
+    const dueIds = dueNotifications.map(({ notification }) => notification.id);
 
-      if (dueAt > now) await scheduleNotification(dueNotification);
-      else if (category === 'alert') await sendLateAlert(notification);
-      else if (category === 'reminder' && scheduledIds.includes(id)) await cancelNotification(id);
+    for (const id of scheduledIds) {
+      if (!dueIds.includes(id)) await cancelNotification(id).catch(reportFailure);
     }
+
+    for (const { id, dueAt } of alertRecords) {
+      const isDelivered = dueAt <= now && !scheduledIds.includes(id);
+      if (isDelivered || dueIds.includes(id)) continue;
+      await database
+        .runExclusive((connection) => deleteAlertRecord(connection, id))
+        .catch(reportFailure);
+    }
+
+    for (const dueNotification of dueNotifications) {
+      const { id } = dueNotification.notification;
+      const isSent = alertRecords.some((record) => record.id === id && record.dueAt <= now);
+      const isUnchanged =
+        scheduledIds.includes(id) &&
+        isDeepEqual(scheduledById.get(id), dueNotification.notification);
+      if (!isSent && !isUnchanged) await submitNotification(dueNotification).catch(reportFailure);
+    }
+  }
+
+  async function runSync(): Promise<void> {
+    const notificationPermission = await notificationScheduler.getPermission();
+    store.setState({ notificationPermission });
+    const isGranted = notificationPermission === 'granted';
+    await applyNotifications(isGranted ? listNotifications(store.getState().garden, clock) : []);
   }
 
   async function syncNotifications(): Promise<void> {
-    try {
-      await mutex.runExclusive(async () => {
-        const notificationPermission = await notificationScheduler.getPermission();
-        store.setState({ notificationPermission });
-        const isGranted = notificationPermission === 'granted';
-        await applyNotifications(
-          isGranted ? listNotifications(store.getState().garden, clock) : []
-        );
-      });
-    } catch (cause) {
-      store.setState({ failure: { code: 'notificationFailed', cause } });
-    }
+    // A garden that was not loaded is empty, so a sync would cancel every notification.
+    if (store.getState().launchStatus !== 'ready') return;
+    await mutex.runExclusive(runSync).catch(reportFailure);
   }
 
   return { syncNotifications, runExclusive: (task) => mutex.runExclusive(task) };

@@ -3,16 +3,18 @@ import type { SqlConnection } from '../database';
 import { upsertRows } from '../writeRows';
 
 /** A recorded alert counts as sent once its dueAt has passed, since a closed app runs no code. */
-export async function readSentAlertIds(
+export interface AlertRecord {
+  id: string;
+  dueAt: Instant;
+}
+
+export function readAlertRecords(
   connection: SqlConnection,
-  earliestDueAt: Instant,
-  now: Instant
-): Promise<string[]> {
-  const rows = await connection.getAllAsync<{ id: string }>(
-    'SELECT id FROM alerts WHERE dueAt BETWEEN ? AND ?',
-    [earliestDueAt, now]
-  );
-  return rows.map((row) => row.id);
+  earliestDueAt: Instant
+): Promise<AlertRecord[]> {
+  return connection.getAllAsync<AlertRecord>('SELECT * FROM alerts WHERE dueAt >= ?', [
+    earliestDueAt,
+  ]);
 }
 
 export function saveAlertRecord(
