@@ -16,7 +16,12 @@ import { useIsReadOnly, usePlantState } from '../hooks/usePlantState';
 import { useDisplay } from '../i18n/DisplayContext';
 import { translate } from '../i18n/translate';
 import { selectIsPro } from '../store/selectors';
-import { AftercareBanners, ReadOnlyBanner, TimerBanner } from './plantDetail/DetailBanners';
+import {
+  AftercareBanner,
+  CoverBanner,
+  ReadOnlyBanner,
+  TimerBanner,
+} from './plantDetail/DetailBanners';
 import { HistorySections } from './plantDetail/HistorySections';
 import { LockedSections } from './plantDetail/LockedSections';
 import { PathSection } from './plantDetail/PathSection';
@@ -59,7 +64,8 @@ export function PlantDetailScreen({ navigation, route }: ScreenProps<'PlantDetai
       {isReadOnly && <ReadOnlyBanner />}
       <TodayMoveSection state={state} isReadOnly={isReadOnly} />
       {getTimer(move) && <TimerBanner />}
-      <AftercareBanners state={state} />
+      <CoverBanner state={state} />
+      <AftercareBanner plant={plant} />
       {!isReadOnly && <QuickActions state={state} />}
       {!isComplete && (
         <PathProgressCard state={state} finishDate={finishDate} isReadOnly={isReadOnly} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/ui/Banner';
 import { summarizeColdNight } from '../../domain/summarizeColdNight';
 import type { PlantState } from '../../domain/types/garden';
+import type { Plant } from '../../domain/types/plant';
 import { BRING_IN_THRESHOLDS_C } from '../../domain/weatherRules';
 import { useActions, usePlanner, useServices } from '../../hooks/usePlanner';
 import { useDisplay } from '../../i18n/DisplayContext';
@@ -45,28 +46,31 @@ export function TimerBanner(): ReactElement | null {
   );
 }
 
-export function AftercareBanners({ state }: { state: PlantState }): ReactElement | null {
+/** Warns about a cold night for a plant that is outdoors without a move. */
+export function CoverBanner({ state }: { state: PlantState }): ReactElement | null {
+  const { units } = useDisplay();
+  const coldNight = summarizeColdNight([state], usePlanner(selectTodayWeather));
+  if (state.move || !coldNight) return null;
+
+  const { title, body } = formatColdNight(coldNight, units);
+  return <Banner tone="cold" icon="snow" title={title} message={body} />;
+}
+
+export function AftercareBanner({ plant }: { plant: Plant }): ReactElement | null {
   const { endAftercare } = useActions();
   const { today, units } = useDisplay();
-  const weather = usePlanner(selectTodayWeather);
-  const { id, aftercareEndDate, frostSensitivity } = state.plant;
+  const { id, aftercareEndDate, frostSensitivity } = plant;
   if (aftercareEndDate === null || aftercareEndDate < today) return null;
 
-  const coldNight = state.move ? null : summarizeColdNight([state], weather);
-  const warning = coldNight && formatColdNight(coldNight, units);
+  const date = formatCalendarDate(aftercareEndDate, today);
   const temperature = formatTemperature(BRING_IN_THRESHOLDS_C[frostSensitivity], units);
   return (
-    <>
-      {warning && <Banner tone="cold" icon="snow" title={warning.title} message={warning.body} />}
-      <Banner
-        tone="primary"
-        icon="moon-outline"
-        title={translate('completion.aftercareTitle', {
-          date: formatCalendarDate(aftercareEndDate, today),
-        })}
-        message={translate('completion.aftercareMessage', { temperature })}
-        actions={[{ label: translate('completion.endAftercare'), onPress: () => endAftercare(id) }]}
-      />
-    </>
+    <Banner
+      tone="primary"
+      icon="moon-outline"
+      title={translate('completion.aftercareTitle', { date })}
+      message={translate('completion.aftercareMessage', { temperature })}
+      actions={[{ label: translate('completion.endAftercare'), onPress: () => endAftercare(id) }]}
+    />
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { isBroughtInByMargin } from '../../domain/calculateDailyMove';
+import { endsOutdoors } from '../../domain/paths';
 import type { PlantState } from '../../domain/types/garden';
 import { useActions, usePlanner } from '../../hooks/usePlanner';
 import { useDisplay } from '../../i18n/DisplayContext';
@@ -33,7 +34,10 @@ export function useMoveNotice({ plant, move }: PlantState): ReactElement | null 
   }
 
   const hasTypicalTemperatureReason = 'temperatureC' in move.reason && move.reason.isTypical;
-  if (move.paused && hasTypicalTemperatureReason && plant.moveType !== 'windowChange') {
+  // Heat decides the season only for a path that ends outdoors.
+  const isSeasonalPause =
+    move.paused && (move.reason.code !== 'heat' || endsOutdoors(plant.moveType));
+  if (isSeasonalPause && hasTypicalTemperatureReason) {
     return <SeasonNotice plant={plant} />;
   }
   if (!isBroughtInByMargin(plant, weather)) return null;
