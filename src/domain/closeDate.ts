@@ -9,7 +9,7 @@ import type { Plant } from './types/plant';
 import type { Conditions } from './types/weather';
 import { isNightTooCold } from './weatherRules';
 
-const HELD_DAY_LIMIT = 3;
+export const HELD_DAY_LIMIT = 3;
 
 interface CloseDateOptions {
   /** The weather of the date that is closed. */

@@ -21,8 +21,12 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+function toLocalDate(date: Date): LocalDate {
+  return formatISO(date, { representation: 'date' });
+}
+
 export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {
-  return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
+  return toLocalDate(addDays(parseISO(date), dayCount));
 }
 
 /** Returns a negative count when endDate is before startDate. */
@@ -32,7 +36,8 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 
 /** Returns dayCount consecutive dates, beginning with startDate. */
 export function listDates(startDate: LocalDate, dayCount: number): LocalDate[] {
-  return Array.from({ length: dayCount }, (_, index) => addCalendarDays(startDate, index));
+  const parsedDate = parseISO(startDate);
+  return Array.from({ length: dayCount }, (_, index) => toLocalDate(addDays(parsedDate, index)));
 }
 
 /** Returns 1 for January through 12 for December. */

@@ -1,4 +1,4 @@
-import { closeDate } from './closeDate';
+import { closeDate, HELD_DAY_LIMIT } from './closeDate';
 import { countDaysBetween, type Instant, listDates, type LocalDate } from './dates';
 import { isPlantReadOnly } from './freeLimit';
 import { mergeWeather } from './mergeWeather';
@@ -10,6 +10,17 @@ import type { HistoryChange } from './types/history';
 import type { WeatherByDate } from './types/weather';
 import { updatePlants } from './updatePlants';
 
+/** True when closing any multiple of HELD_DAY_LIMIT dates would change only plant.openDate. */
+function isInSteadyState(
+  { plant, move }: PlantState,
+  weatherByDate: WeatherByDate,
+  isReadOnly: boolean
+): boolean {
+  const isHeldOnFirstDay = plant.currentDay === 1 && plant.startDate <= plant.openDate;
+  if (move || !(isReadOnly || isHeldOnFirstDay)) return false;
+  return Object.keys(weatherByDate).every((date) => date < plant.openDate);
+}
+
 function processPlantDates(
   initialState: PlantState,
   dates: LocalDate[],
@@ -19,9 +30,15 @@ function processPlantDates(
   const history: HistoryChange[] = [];
   let state = initialState;
 
-  for (const nextDate of dates) {
+  for (const [index, nextDate] of dates.entries()) {
     if (isArchived(state)) break;
     if (nextDate <= state.plant.openDate) continue;
+
+    const hasWholeCyclesLeft = (dates.length - index) % HELD_DAY_LIMIT === 0;
+    if (hasWholeCyclesLeft && isInSteadyState(state, weatherByDate, isReadOnly)) {
+      const plant = { ...state.plant, openDate: dates[dates.length - 1] };
+      return { state: { plant, move: null, unmarkedMove: null }, history };
+    }
 
     // A date without a move was not opened, so its cached weather decides whether it was paused.
     const weather = weatherByDate[state.plant.openDate];

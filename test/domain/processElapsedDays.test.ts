@@ -1,7 +1,15 @@
 import * as fc from 'fast-check';
-import { addCalendarDays } from '../../src/domain/dates';
+import { addCalendarDays, listDates } from '../../src/domain/dates';
+import { processElapsedDays } from '../../src/domain/processElapsedDays';
 import type { GardenUpdate } from '../../src/domain/types/garden';
-import { buildForecastDays, buildGarden, buildPlantState, TODAY } from '../support/builders';
+import {
+  buildForecastDays,
+  buildGarden,
+  buildPlantState,
+  buildWeatherEntry,
+  NOW,
+  TODAY,
+} from '../support/builders';
 import {
   advanceDate,
   buildGardenUpdate,
@@ -121,6 +129,34 @@ describe('processElapsedDays', () => {
         const initial = markMoves(buildGardenUpdate({ currentDay }, entries), 'done');
         const expected = lows.reduce((update) => advanceDate(update), initial);
         expect(advanceDate(initial, lows.length)).toEqual(expected);
+      }),
+      { seed: 1 }
+    );
+  });
+
+  it('gives the same result after a long absence as date by date', () => {
+    const plantOverrides = fc.record({
+      currentDay: fc.integer({ min: 1, max: 10 }),
+      heldDayCount: fc.nat(2),
+      startDate: fc.nat(40).map((dayCount) => addCalendarDays(TODAY, dayCount - 20)),
+      isColdDamaged: fc.constant(true),
+      coldDamageDate: fc.nat(60).map((dayCount) => addCalendarDays(TODAY, dayCount)),
+    });
+    const dayCounts = fc.integer({ min: 1, max: 90 });
+    fc.assert(
+      fc.property(plantOverrides, dayCounts, fc.nat(90), (overrides, dayCount, entryIndex) => {
+        // Without Pro, the second plant is read-only.
+        const plants = ['Tomato', 'Basil'].map((name) => buildPlantState({ ...overrides, name }));
+        const weatherEntries = [buildWeatherEntry({ date: addCalendarDays(TODAY, entryIndex) })];
+        const garden = buildGarden({ plants, weatherEntries });
+        const dates = listDates(TODAY, dayCount + 1);
+
+        let expected = { garden, history: [] };
+        for (const date of dates) {
+          const update = processElapsedDays(expected.garden, date, NOW);
+          expected = { garden: update.garden, history: [...expected.history, ...update.history] };
+        }
+        expect(processElapsedDays(garden, dates.at(-1), NOW)).toEqual(expected);
       }),
       { seed: 1 }
     );
