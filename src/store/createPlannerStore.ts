@@ -11,6 +11,7 @@ import { createPurchaseActions, type PurchaseActions } from './actions/purchaseA
 import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
 import { createWeatherActions, type WeatherActions } from './actions/weatherActions';
 import { createActionContext } from './createActionContext';
+import { createTypicalYearCache, type TypicalYearCache } from './createTypicalYearCache';
 import { getToday } from './getToday';
 import type { PlannerState, StateStore } from './plannerState';
 
@@ -28,10 +29,11 @@ export type PlannerActions = DeletionActions &
 export interface PlannerStore extends StateStore {
   actions: PlannerActions;
   services: Services;
+  typicalYearCache: TypicalYearCache;
 }
 
 export function createPlannerStore(services: Services): PlannerStore {
-  const { clock, systemSettings } = services;
+  const { clock, placeSearch, systemSettings } = services;
   const store = createStore<PlannerState>(() => ({
     launchStatus: 'loading',
     garden: createEmptyGarden(getToday(clock), systemSettings.getUnits()),
@@ -60,5 +62,5 @@ export function createPlannerStore(services: Services): PlannerStore {
     ...createPlantActions(context),
     ...createSettingsActions(context),
   };
-  return { ...store, actions, services };
+  return { ...store, actions, services, typicalYearCache: createTypicalYearCache(placeSearch) };
 }
