@@ -4,7 +4,7 @@ import { isMarkable, isSuspended } from '../domain/moveOutcome';
 import { isArchived } from '../domain/plantStatus';
 import type { PlantState } from '../domain/types/garden';
 import type { Settings } from '../domain/types/settings';
-import type { ForecastStatus, MergedWeather } from '../domain/types/weather';
+import type { Conditions, ForecastStatus, MergedWeather } from '../domain/types/weather';
 import type { PlannerState } from './plannerState';
 
 export function selectSettings({ garden }: PlannerState): Settings {
@@ -21,6 +21,14 @@ export function selectIsPro({ garden }: PlannerState): boolean {
 
 export function selectTodayWeather({ garden }: PlannerState): MergedWeather | undefined {
   return garden.weatherByDate[garden.today];
+}
+
+/** Omits updatedAt, so that the result is shallowly equal after a refresh with the same weather. */
+export function selectTodayConditions(state: PlannerState): Conditions | undefined {
+  const weather = selectTodayWeather(state);
+  if (!weather) return undefined;
+  const { updatedAt, ...conditions } = weather;
+  return conditions;
 }
 
 export function selectForecastStatus(state: PlannerState): ForecastStatus {

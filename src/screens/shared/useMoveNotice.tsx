@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { isBroughtInByMargin } from '../../domain/calculateDailyMove';
@@ -8,7 +9,7 @@ import { useActions, usePlanner } from '../../hooks/usePlanner';
 import { useDisplay } from '../../i18n/DisplayContext';
 import { formatNightLow } from '../../i18n/formatNotification';
 import { translate } from '../../i18n/translate';
-import { selectForecastStatus, selectTodayWeather } from '../../store/selectors';
+import { selectForecastStatus, selectTodayConditions } from '../../store/selectors';
 import { useAppNavigation } from '../routes';
 import { SeasonNotice } from './SeasonNotice';
 
@@ -17,7 +18,7 @@ export function useMoveNotice({ plant, move }: PlantState): ReactElement | null 
   const navigation = useAppNavigation();
   const { refreshForecast } = useActions();
   const { units } = useDisplay();
-  const weather = usePlanner(selectTodayWeather);
+  const weather = usePlanner(useShallow(selectTodayConditions));
   const forecastStatus = usePlanner(selectForecastStatus);
   if (!move || forecastStatus === 'loading') return null;
 
