@@ -25,6 +25,8 @@ export function createNotificationSync(services: Services, store: StateStore): N
   const mutex = new Mutex();
   // The content scheduled since launch, so that an unchanged notification is not scheduled again.
   const scheduledById = new Map<string, ScheduledNotification>();
+  // A sync reads the garden after it starts, so all calls before its start can share it.
+  let queuedSync: Promise<void> | null = null;
 
   function reportFailure(cause: unknown): void {
     store.setState({ failure: { code: 'notificationFailed', cause } });
@@ -84,6 +86,7 @@ export function createNotificationSync(services: Services, store: StateStore): N
   }
 
   async function runSync(): Promise<void> {
+    queuedSync = null;
     const notificationPermission = await notificationScheduler.getPermission();
     store.setState({ notificationPermission });
     const isGranted = notificationPermission === 'granted';
@@ -93,7 +96,8 @@ export function createNotificationSync(services: Services, store: StateStore): N
   async function syncNotifications(): Promise<void> {
     // A garden that was not loaded is empty, so a sync would cancel every notification.
     if (store.getState().launchStatus !== 'ready') return;
-    await mutex.runExclusive(runSync).catch(reportFailure);
+    queuedSync ??= mutex.runExclusive(runSync).catch(reportFailure);
+    await queuedSync;
   }
 
   return { syncNotifications, runExclusive: (task) => mutex.runExclusive(task) };
