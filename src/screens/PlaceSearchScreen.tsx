@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import { PlaceResults } from '../components/place/PlaceResults';
 import { Banner } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Icon } from '../components/ui/Icon';
 import { InputBox } from '../components/ui/InputBox';
-import { LinkRow } from '../components/ui/LinkRow';
 import { ListRow } from '../components/ui/ListRow';
-import { RowGroup } from '../components/ui/RowGroup';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ScrollScreen } from '../components/ui/ScrollScreen';
 import { Section } from '../components/ui/Section';
@@ -18,10 +17,6 @@ import { useActions, usePlanner } from '../hooks/usePlanner';
 import { translate } from '../i18n/translate';
 import { selectIsOnboarded } from '../store/selectors';
 import type { ScreenProps } from './routes';
-
-function formatArea({ name, region, countryName }: LabelledPlace): string {
-  return [name, countryName, ''].includes(region) ? countryName : `${region}, ${countryName}`;
-}
 
 export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearch'>): ReactElement {
   const { selectPlace } = useActions();
@@ -76,19 +71,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
         />
       );
     }
-    return (
-      <RowGroup>
-        {search.value.places.map((place) => (
-          <LinkRow
-            key={place.label}
-            icon="location-outline"
-            title={place.name}
-            subtitle={formatArea(place)}
-            onPress={() => handleSelect(place)}
-          />
-        ))}
-      </RowGroup>
-    );
+    return <PlaceResults places={search.value.places} onSelect={handleSelect} />;
   }
 
   return (

@@ -34,6 +34,7 @@ export const placeText = {
     idleTitle: 'Find the nearest large town',
     idleMessage: 'Pick one with weather like yours. Height and distance from the sea matter most.',
     searching: 'Searching…',
+    showAll: 'Show all %{count} places',
     noMatchTitle: 'No match for “%{query}”',
     noMatchMessage:
       'Sunstep knows larger towns and cities. Try the nearest large town, or your state or country.',
