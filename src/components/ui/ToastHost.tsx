@@ -36,7 +36,8 @@ function ToastMessage({
         {text1}
       </AppText>
       {props.onUndo && (
-        <Touchable onPress={handleUndo} style={styles.undoButton}>
+        // The toast's swipe handler would otherwise take over a touch that moves by 2 points.
+        <Touchable cancelable={false} onPress={handleUndo} style={styles.undoButton}>
           <AppText variant="label" color="background" style={styles.undoLabel}>
             {translate('common.undo')}
           </AppText>

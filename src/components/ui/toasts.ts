@@ -11,7 +11,15 @@ export interface ToastProps {
 export function showSuccessToast(message: string, onUndo?: () => void): void {
   const props: ToastProps = { onUndo };
   const visibilityTime = onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type: 'success', text1: message, position: 'bottom', visibilityTime, props });
+  Toast.show({
+    type: 'success',
+    text1: message,
+    position: 'bottom',
+    visibilityTime,
+    // A swipe that the Undo button refuses would leave the library's auto-hide blocked.
+    swipeable: !onUndo,
+    props,
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
