@@ -1,6 +1,5 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 interface FormLifecycle {
@@ -26,7 +25,6 @@ export function useFormLifecycle(hasChanges: boolean, exitScreen: () => void): F
   const isLocked = useRef(false);
 
   usePreventRemove(hasChanges && status !== 'saved', ({ data }) => {
-    Keyboard.dismiss();
     if (status === 'editing') setBlockedAction(data.action);
   });
 

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { translate } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
@@ -34,6 +34,9 @@ export function ConfirmDialog({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
+  // An open keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
   function handleConfirm(): void {
     onClose();
     onConfirm();
@@ -53,6 +56,7 @@ export function ConfirmDialog({
       onRequestClose={onClose}
     >
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={styles.scrim}
         contentContainerStyle={[styles.content, { paddingVertical: insets.top + spacing.xl }]}
       >
