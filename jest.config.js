@@ -1,10 +1,29 @@
-module.exports = {
-  preset: 'jest-expo/ios',
+const sharedConfig = {
   roots: ['<rootDir>/test'],
-  testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/support/mockNativeModules.ts',
   ],
-  testTimeout: 60_000,
+  setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleOutput.ts'],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...sharedConfig,
+      preset: 'jest-expo/ios',
+      testMatch: ['**/*.test.{ts,tsx}', '!**/test/screens/android/**'],
+    },
+    {
+      ...sharedConfig,
+      preset: 'jest-expo/android',
+      testMatch: [
+        '**/test/acceptance/*.test.ts',
+        '**/test/screens/android/*.test.ts',
+        '**/test/screens/pickers.test.ts',
+      ],
+    },
+  ],
+  // The first render of a file also transforms the modules that React Native loads lazily.
+  testTimeout: 120_000,
 };
