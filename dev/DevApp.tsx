@@ -8,6 +8,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import type { DevEnvironment } from './createDevEnvironment';
 import { loadSampleGarden } from './loadSampleGarden';
 import { DevPanel } from './panel/DevPanel';
+import type { SampleGarden } from './sampleGardens';
 
 const DATE_TIME_CONTROLS = {
   DateTimePicker: Platform.OS === 'web' ? BrowserDateTimePicker : NativeDateTimePicker,
@@ -25,9 +26,9 @@ export function DevApp({ environment }: Props): ReactElement {
   }, [environment]);
 
   // The app is unmounted meanwhile, so that only one store writes to the database.
-  async function handleLoadSample(plantCount: number): Promise<void> {
+  async function handleLoadSample(garden: SampleGarden): Promise<void> {
     setIsReady(false);
-    await loadSampleGarden(environment.services, environment.settingsStore, plantCount);
+    await loadSampleGarden(environment.services, environment.settingsStore, garden);
     setIsReady(true);
   }
 

@@ -8,5 +8,6 @@ function rebasePath(_key, value) {
 module.exports = {
   ...JSON.parse(JSON.stringify(rootConfig), rebasePath),
   platforms: [...rootConfig.platforms, 'web'],
-  web: { favicon: '../assets/splash-icon.png' },
+  // Unlike the other paths, a relative favicon path resolves from the working directory.
+  web: { favicon: require.resolve('../assets/splash-icon.png') },
 };

@@ -11,7 +11,7 @@ import {
   PURCHASE_OUTCOME_OPTIONS,
   SERVICE_FAULT_OPTIONS,
 } from '../devSettings';
-import { SAMPLE_PLANT_COUNT } from '../loadSampleGarden';
+import { SAMPLE_GARDENS, type SampleGarden } from '../sampleGardens';
 import { ButtonGroup } from './ButtonGroup';
 import { ClockControls } from './ClockControls';
 import { NotificationControls } from './NotificationControls';
@@ -19,7 +19,7 @@ import { OptionGroup } from './OptionGroup';
 
 export interface DevControlsProps {
   environment: DevEnvironment;
-  onLoadSample(plantCount: number): void;
+  onLoadSample(garden: SampleGarden): void;
   onClose(): void;
 }
 
@@ -50,10 +50,10 @@ export function DevControls({
       />
       <Section title="Replace all data with">
         <ButtonGroup
-          actions={[
-            { label: 'Sample garden', onPress: () => onLoadSample(SAMPLE_PLANT_COUNT) },
-            { label: '200 plants', onPress: () => onLoadSample(200) },
-          ]}
+          actions={Object.entries(SAMPLE_GARDENS).map(([label, garden]) => ({
+            label,
+            onPress: () => onLoadSample(garden),
+          }))}
         />
       </Section>
       <OptionGroup
