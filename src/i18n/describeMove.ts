@@ -38,11 +38,9 @@ export function describeMove(
 
   const explanation = formatReason(move, plant.moveType, units);
   if (move.reason.code === 'noForecast' && move.outcome !== 'done') {
-    const hasFailed = forecastStatus === 'waiting' || forecastStatus === 'unavailable';
-    return describeState(
-      translate(hasFailed ? `move.${forecastStatus}` : 'move.loading'),
-      explanation
-    );
+    return forecastStatus === 'waiting' || forecastStatus === 'unavailable'
+      ? describeState(translate(`move.${forecastStatus}`), explanation)
+      : describeState(translate('move.loading'), translate('move.loadingMessage'));
   }
 
   const qualifiers = [

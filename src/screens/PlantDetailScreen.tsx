@@ -28,6 +28,7 @@ import { PathSection } from './plantDetail/PathSection';
 import { QuickActions } from './plantDetail/QuickActions';
 import { TodayMoveSection } from './plantDetail/TodayMoveSection';
 import type { ScreenProps } from './routes';
+import { ForecastBanner } from './shared/ForecastBanner';
 
 export function PlantDetailScreen({ navigation, route }: ScreenProps<'PlantDetail'>): ReactElement {
   const { plantId } = route.params;
@@ -62,6 +63,7 @@ export function PlantDetailScreen({ navigation, route }: ScreenProps<'PlantDetai
       header={<ScreenHeader title={plant.name} onExit={navigation.goBack} accessory={editButton} />}
     >
       {isReadOnly && <ReadOnlyBanner />}
+      <ForecastBanner />
       <TodayMoveSection state={state} isReadOnly={isReadOnly} />
       {getTimer(move) && <TimerBanner />}
       <CoverBanner state={state} />

@@ -10,7 +10,7 @@ import { PlantAvatar } from '../plant/PlantAvatar';
 import { AppText } from '../ui/AppText';
 import { BadgeList } from '../ui/BadgeList';
 import { Card } from '../ui/Card';
-import { getMoveBadges, getStatusBadges } from './moveBadges';
+import { getMoveBadges } from './moveBadges';
 import { MoveRing } from './MoveRing';
 import { TimerLine } from './TimerLine';
 import { TimerRing } from './TimerRing';
@@ -54,10 +54,7 @@ export function MoveSummary({ state, forecastStatus, isReadOnly, children }: Pro
   return (
     <Card style={styles.card}>
       {renderHeadline()}
-      <BadgeList
-        badges={[...getStatusBadges(state, isReadOnly), ...getMoveBadges(state)]}
-        isCentered
-      />
+      <BadgeList badges={getMoveBadges(state, forecastStatus, isReadOnly)} isCentered />
       <View style={styles.explanation}>
         {timer && <TimerLine timer={timer} moveType={plant.moveType} variant="heading" />}
         <AppText color="textSecondary" isCentered>

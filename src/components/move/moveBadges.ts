@@ -1,6 +1,7 @@
 import type { PlantState } from '../../domain/types/garden';
 import type { DailyMove, Exposure } from '../../domain/types/move';
 import type { MoveType } from '../../domain/types/plant';
+import type { ForecastStatus } from '../../domain/types/weather';
 import { translate } from '../../i18n/translate';
 import type { BadgeProps } from '../ui/Badge';
 
@@ -33,18 +34,32 @@ export function getPausedBadge({ reason }: DailyMove): BadgeProps {
   };
 }
 
-/** Returns the exposure and bring-in badges. */
-export function getMoveBadges({ plant, move }: PlantState): BadgeProps[] {
-  return move ? [getExposureBadge(move.exposure, plant.moveType), getBringInBadge(move)] : [];
+/** Returns the badge of a move that does not happen today, or null. */
+export function getHoldBadge(move: DailyMove | null): BadgeProps | null {
+  if (move?.paused) return getPausedBadge(move);
+  if (move?.outcome !== 'skipped') return null;
+  return { icon: 'play-skip-forward', tone: 'neutral', label: translate('move.skipped') };
 }
 
-export function getStatusBadges({ plant, move }: PlantState, isReadOnly: boolean): BadgeProps[] {
-  const badges: BadgeProps[] = [];
-  if (move?.paused) badges.push(getPausedBadge(move));
-  if (isReadOnly)
+export function getAdviceBadges(move: DailyMove, moveType: MoveType): BadgeProps[] {
+  return [getExposureBadge(move.exposure, moveType), getBringInBadge(move)];
+}
+
+/** Returns every badge of the current move, with any hold badge first. */
+export function getMoveBadges(
+  { plant, move }: PlantState,
+  forecastStatus: ForecastStatus,
+  isReadOnly: boolean
+): BadgeProps[] {
+  if (!move || forecastStatus === 'loading') return [];
+
+  const holdBadge = getHoldBadge(move);
+  const badges = holdBadge ? [holdBadge] : [];
+  if (isReadOnly) {
     badges.push({ icon: 'lock-closed', tone: 'neutral', label: translate('move.readOnly') });
-  if (move && plant.status === 'complete') {
+  }
+  if (plant.status === 'complete') {
     badges.push({ icon: 'ribbon', tone: 'primary', label: translate('move.complete') });
   }
-  return badges;
+  return [...badges, ...getAdviceBadges(move, plant.moveType)];
 }

@@ -6,7 +6,7 @@ import { formatCalendarDate } from '../../i18n/formatDates';
 import { formatReason } from '../../i18n/formatReason';
 import { translate } from '../../i18n/translate';
 import { GardenScene } from '../illustrations/GardenScene';
-import { getMoveBadges } from '../move/moveBadges';
+import { getAdviceBadges } from '../move/moveBadges';
 import { AppText } from '../ui/AppText';
 import { BadgeList } from '../ui/BadgeList';
 import { Card } from '../ui/Card';
@@ -34,7 +34,7 @@ export function CompletionCard({ state, completedDate, children }: Props): React
       >
         {move && (
           <>
-            <BadgeList badges={getMoveBadges(state)} isCentered />
+            <BadgeList badges={getAdviceBadges(move, plant.moveType)} isCentered />
             <AppText color="textSecondary" isCentered>
               {formatReason(move, plant.moveType, units)}
             </AppText>

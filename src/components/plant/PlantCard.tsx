@@ -10,7 +10,7 @@ import { translate } from '../../i18n/translate';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { DoneButton } from '../move/DoneButton';
-import { getMoveBadges, getStatusBadges } from '../move/moveBadges';
+import { getHoldBadge, getMoveBadges } from '../move/moveBadges';
 import { TimerLine } from '../move/TimerLine';
 import { AppText } from '../ui/AppText';
 import { BadgeList } from '../ui/BadgeList';
@@ -18,6 +18,8 @@ import { Card } from '../ui/Card';
 import { Touchable } from '../ui/Touchable';
 import { PathProgressBar } from './PathProgressBar';
 import { PlantAvatar } from './PlantAvatar';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 interface Props {
   state: PlantState;
@@ -44,15 +46,16 @@ export function PlantCard({
   const isDone = move?.outcome === 'done';
   const hasDoneButton = !isReadOnly && (isDone || isMarkable(move));
 
-  const statusBadges = getStatusBadges(state, isReadOnly);
-  const allBadges = [...statusBadges, ...getMoveBadges(state)];
-  const headerBadges = hasDoneButton || isCompact ? [] : statusBadges.slice(0, 1);
-  const pathTexts = [translate(`moveType.${plant.moveType}.label`), formatPathDay(plant)];
+  const badges = getMoveBadges(state, forecastStatus, isReadOnly);
+  const headerBadges = getHoldBadge(move) && !isCompact ? badges.slice(0, 1) : [];
+  const moveTypeText = translate(`moveType.${plant.moveType}.label`);
+  const pathDayText = formatPathDay(plant);
   const spokenText = [
     plant.name,
-    ...pathTexts,
+    moveTypeText,
+    pathDayText,
     description.spokenHeadline,
-    ...allBadges.map(({ label }) => label),
+    ...badges.map(({ label }) => label),
     description.explanation,
   ].join(', ');
 
@@ -64,7 +67,9 @@ export function PlantCard({
           <View style={styles.identity}>
             <AppText variant="heading">{plant.name}</AppText>
             <AppText variant="caption" color="textSecondary" style={styles.path}>
-              {pathTexts.join(isCompact ? '\n' : ' · ')}
+              {[moveTypeText, pathDayText.replaceAll(' ', NO_BREAK_SPACE)].join(
+                isCompact ? '\n' : ' · '
+              )}
             </AppText>
             <PathProgressBar state={state} />
           </View>
@@ -81,7 +86,7 @@ export function PlantCard({
           </View>
           <AppText color="textSecondary">{description.explanation}</AppText>
         </View>
-        <BadgeList badges={allBadges.slice(headerBadges.length)} />
+        <BadgeList badges={badges.slice(headerBadges.length)} />
       </Touchable>
       {hasDoneButton && (
         <View style={styles.doneButton}>

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, spacing } from '../../theme/metrics';
 import { type Tone, TONES } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
+
+// Below these text widths, times the font scale, the actions wrap under the text.
+const MIN_TITLE_WIDTH = 210;
+const MIN_MESSAGE_WIDTH = 130;
 
 interface Props {
   tone: Tone;
@@ -17,8 +21,10 @@ interface Props {
 
 export function Banner({ tone, icon, title, message, actions = [] }: Props): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { foreground, background } = TONES[tone];
   const hasActions = actions.length > 0;
+  const minTextWidth = (title === undefined ? MIN_MESSAGE_WIDTH : MIN_TITLE_WIDTH) * fontScale;
 
   return (
     <View
@@ -30,16 +36,18 @@ export function Banner({ tone, icon, title, message, actions = [] }: Props): Rea
     >
       <Icon name={icon} color={foreground} />
       <View style={styles.content}>
-        {title !== undefined && (
-          <AppText variant="label" color={foreground}>
-            {title}
-          </AppText>
-        )}
-        {message !== undefined && (
-          <AppText variant="caption" color={foreground}>
-            {message}
-          </AppText>
-        )}
+        <View style={[styles.text, { flexBasis: minTextWidth }]}>
+          {title !== undefined && (
+            <AppText variant="label" color={foreground}>
+              {title}
+            </AppText>
+          )}
+          {message !== undefined && (
+            <AppText variant="caption" color={foreground}>
+              {message}
+            </AppText>
+          )}
+        </View>
         {hasActions && (
           <View style={styles.actions}>
             {actions.map((action) => (
@@ -68,7 +76,14 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   topAligned: { alignItems: 'flex-start' },
-  content: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
-  action: { minWidth: 72 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, maxWidth: '100%' },
+  action: { minWidth: 72, paddingHorizontal: 14 },
 });

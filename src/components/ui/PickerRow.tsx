@@ -66,5 +66,5 @@ const useStyles = createStylesHook((colors) => ({
   wheelItem: { color: colors.text, fontFamily: textVariants.caption.fontFamily },
   dialogItem: { color: colors.text, backgroundColor: colors.surface },
   // TalkBack skips a view whose opacity is 0.
-  overlay: { width: '100%', height: '100%', opacity: 0.001 },
+  overlay: { ...textVariants.body, width: '100%', height: '100%', opacity: 0.001 },
 }));

@@ -53,18 +53,23 @@ export function TemperatureField({
             label={translate('weatherForm.decrease', { label })}
             onPress={() => onChange(stepTemperatureText(text, -1, units))}
           />
-          <TextInput
-            aria-label={label}
-            value={text}
-            onChangeText={onChange}
-            // The iOS number pad has no minus key.
-            keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
-            returnKeyType="done"
-            autoCorrect={false}
-            selectTextOnFocus
-            maxFontSizeMultiplier={1.2}
-            style={styles.input}
-          />
+          <View>
+            <TextInput
+              aria-label={label}
+              value={text}
+              onChangeText={onChange}
+              // The iOS number pad has no minus key.
+              keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
+              returnKeyType="done"
+              autoCorrect={false}
+              selectTextOnFocus
+              maxFontSizeMultiplier={1.2}
+              style={styles.input}
+            />
+            <AppText aria-hidden variant="value" allowFontScaling={false} style={styles.degreeSign}>
+              °
+            </AppText>
+          </View>
           <IconButton
             icon="add"
             background="primarySurface"
@@ -85,10 +90,13 @@ const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   labels: { flexGrow: 1, flexShrink: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  degreeSign: { position: 'absolute', top: spacing.xs, right: spacing.xs, pointerEvents: 'none' },
   input: {
-    width: 76,
+    width: 80,
     minHeight: MIN_TOUCH_SIZE,
-    padding: 0,
+    paddingVertical: 0,
+    paddingLeft: 0,
+    paddingRight: spacing.sm,
     borderRadius: spacing.md,
     backgroundColor: colors.background,
     color: colors.text,

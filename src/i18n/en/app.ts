@@ -71,7 +71,7 @@ export const appText = {
     title: 'Today',
     addPlant: 'Add a plant',
     emptyTitle: 'No plants yet',
-    emptyMessage: "Add one and you'll get its first move right away.",
+    emptyMessage: 'Add one to get its first move.',
     emptyAction: 'Add your first plant',
     allCompleteTitle: 'All settled in',
     allCompleteMessage: 'Every plant has finished its path.',

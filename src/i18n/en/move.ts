@@ -15,6 +15,7 @@ export const moveText = {
     bringInYes: 'Bring in tonight: yes',
     bringInNo: 'Bring in tonight: no',
     paused: 'Paused',
+    skipped: 'Skipped',
     readOnly: 'Read-only',
     complete: 'Path complete',
     completedOn: 'Completed on %{date}',
@@ -22,6 +23,7 @@ export const moveText = {
     startsLater: 'Until then, keep it where it is.',
     markDone: 'Mark %{name} done',
     loading: 'Getting the weather…',
+    loadingMessage: "Today's move is on its way.",
     waiting: 'Waiting for forecast',
     unavailable: 'Forecast unavailable',
   },
@@ -31,8 +33,8 @@ export const moveText = {
       typical: 'Frost risk, %{month} nights here average %{temperature}: stay indoors today.',
     },
     heat: {
-      actual: 'Too hot, high of %{temperature}: keep it cool indoors today.',
-      typical: 'Too hot, %{month} days here average %{temperature}: keep it cool indoors.',
+      actual: 'Too hot, high of %{temperature}: stay indoors today.',
+      typical: 'Too hot, %{month} days here average %{temperature}: stay indoors today.',
     },
     coldDay: {
       actual: 'Too cold, high of only %{temperature}: stay indoors today.',
@@ -40,7 +42,7 @@ export const moveText = {
     },
     coldNight: {
       actual: 'Low of %{temperature}: bring it in for the night.',
-      typical: 'Nights here can drop to %{degrees} in %{month}: bring it in tonight.',
+      typical: 'Nights here can drop to %{degrees} in %{month}.',
     },
     lastDayStayOut: {
       actual: 'Last day, low of %{temperature}: it can stay out tonight.',
@@ -79,7 +81,7 @@ export const moveText = {
     toleranceLowered: 'Its leaves showed stress before: a gentler step.',
     toleranceRaised: 'Its leaves look healthy: a slightly bigger step.',
     ordinaryStep: 'A regular step along the path.',
-    noForecast: 'Keep it indoors until there is weather to plan from.',
+    noForecast: 'Keep it indoors until the weather is known.',
   },
   timer: {
     start: 'Put out now',
@@ -93,7 +95,7 @@ export const moveText = {
     timeIsUp: "Time's up",
     elapsedOver: '%{duration} over',
     silentTitle: 'Notifications are off',
-    silentMessage: "The timer still runs, but it won't ring when time is up.",
+    silentMessage: "The timer won't ring when time is up.",
     allowNotifications: 'Allow notifications',
     inexactMessage: 'Android can ring late unless Sunstep may set alarms.',
     inexactAction: 'Check alarm access',

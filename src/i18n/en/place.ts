@@ -14,7 +14,7 @@ export const placeText = {
     search: 'Search for a place',
     denied: {
       title: 'Location is off for Sunstep',
-      message: 'Search for your town instead. It works just as well.',
+      message: 'You can search for your town instead.',
     },
     unavailable: {
       title: "Couldn't find your location",

@@ -10,9 +10,10 @@ import {
 } from '../../store/selectors';
 import { spacing } from '../../theme/metrics';
 import { useAppNavigation } from '../routes';
+import { ForecastBanner } from '../shared/ForecastBanner';
 import { SilentTimerBanner } from '../shared/SilentTimerBanner';
 import { BulkActions } from './BulkActions';
-import { ColdNightBanner, ForecastBanner, UnmarkedMovesBanner } from './TodayBanners';
+import { ColdNightBanner, UnmarkedMovesBanner } from './TodayBanners';
 
 /** Everything above the plant cards. */
 export function TodayOverview(): ReactElement {
