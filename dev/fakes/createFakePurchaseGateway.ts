@@ -3,7 +3,7 @@ import type { DevSettingsStore, PurchaseOutcome } from '../devSettings';
 import { simulateRequest } from './simulateRequest';
 
 const FAKE_PRICE = '€4.99';
-export const FAKE_PURCHASE_REF = 'fake-purchase';
+const FAKE_PURCHASE_REF = 'fake-purchase';
 
 export function createFakePurchaseGateway(settingsStore: DevSettingsStore): PurchaseGateway {
   async function requestOutcome(): Promise<PurchaseOutcome> {

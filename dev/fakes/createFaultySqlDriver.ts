@@ -2,7 +2,7 @@ import type { SqlConnection, SqlDriver } from '../../src/storage/database';
 import type { DevSettings, DevSettingsStore } from '../devSettings';
 import { waitForDuration } from './simulateRequest';
 
-export const SLOW_COMMIT_MS = 2_000;
+const SLOW_COMMIT_MS = 2_000;
 
 const WRITE_KEYWORD_PATTERN = /\b(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|VACUUM)\b/;
 

@@ -1,7 +1,7 @@
 import { SERVICE_TIMEOUT_MS } from '../../src/services/types';
 import type { PurchaseOutcome, ServiceFault } from '../devSettings';
 
-export const SLOW_RESPONSE_MS = SERVICE_TIMEOUT_MS + 1_000;
+const SLOW_RESPONSE_MS = SERVICE_TIMEOUT_MS + 1_000;
 
 export function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));

@@ -8,7 +8,7 @@ const MAX_TOLERANCE_OFFSET = 2;
 const HEALTHY_LOG_STREAK = 3;
 const RECOVERY_CAP_PCT = 90;
 
-export function isStressCondition(condition: LeafCondition): boolean {
+function isStressCondition(condition: LeafCondition): boolean {
   return condition === 'pale' || condition === 'scorched' || condition === 'wilted';
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 import type { PlantPreset } from '../../domain/types/plant';
 import { radius, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/useTheme';
@@ -16,14 +16,16 @@ interface Props {
 export function PresetStrip({ presets, selectedPreset, onSelect }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
+    <FlatList
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}
-    >
-      {presets.map((preset) => {
+      data={presets}
+      keyExtractor={(preset) => preset.name}
+      initialNumToRender={5}
+      renderItem={({ item: preset }) => {
         const isSelected = preset.name === selectedPreset?.name;
         return (
           <Touchable
@@ -37,8 +39,8 @@ export function PresetStrip({ presets, selectedPreset, onSelect }: Props): React
             <AppText variant="caption">{preset.name}</AppText>
           </Touchable>
         );
-      })}
-    </ScrollView>
+      }}
+    />
   );
 }
 

@@ -76,3 +76,9 @@ export interface MergedWeather extends Conditions {
 }
 
 export type WeatherByDate = Partial<Record<LocalDate, MergedWeather>>;
+
+/**
+ * 'cached': the refresh failed and today's move uses the cache. 'unavailable': it failed and the
+ * cache has expired. 'waiting': it failed and there is no cache.
+ */
+export type ForecastStatus = 'ready' | 'cached' | 'loading' | 'unavailable' | 'waiting';
