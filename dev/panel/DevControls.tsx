@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
 import { ScrollScreen } from '../../src/components/ui/ScrollScreen';
 import { Section } from '../../src/components/ui/Section';
-import { useActions } from '../../src/hooks/usePlanner';
+import { useActions, usePlanner } from '../../src/hooks/usePlanner';
 import type { DevEnvironment } from '../createDevEnvironment';
 import {
   DATABASE_FAULT_OPTIONS,
@@ -30,8 +30,15 @@ export function DevControls({
 }: DevControlsProps): ReactElement {
   const { settingsStore } = environment;
   const { refreshForecast, restorePurchase, launchApp } = useActions();
+  const isRefreshing = usePlanner((state) => state.refreshStatus === 'refreshing');
   const [shouldCrash, setShouldCrash] = useState(false);
   if (shouldCrash) throw new Error('Render error requested from the dev panel');
+
+  /** Overlapping calls share one request, which may have read the previous settings. */
+  async function refreshWithCurrentSettings(): Promise<void> {
+    if (isRefreshing) await refreshForecast();
+    await refreshForecast();
+  }
 
   function lapsePro(): void {
     settingsStore.setState({ purchaseRef: null, purchaseOutcome: 'success' });
@@ -42,7 +49,7 @@ export function DevControls({
     <ScrollScreen header={<ScreenHeader title="Dev panel" exitKind="close" onExit={onClose} />}>
       <ButtonGroup
         actions={[
-          { label: 'Refresh', onPress: refreshForecast },
+          { label: 'Refresh', onPress: refreshWithCurrentSettings },
           { label: 'Relaunch', onPress: launchApp },
           { label: 'Lapse Pro', onPress: lapsePro },
           { label: 'Crash', onPress: () => setShouldCrash(true) },
@@ -61,7 +68,7 @@ export function DevControls({
         settingsStore={settingsStore}
         field="forecast"
         options={FORECAST_OPTIONS}
-        onChanged={refreshForecast}
+        onChanged={refreshWithCurrentSettings}
       />
       <ClockControls {...environment} />
       <OptionGroup
