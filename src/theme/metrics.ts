@@ -3,3 +3,9 @@ export const radius = { field: 16, card: 24, full: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 600;
+
+/**
+ * The item that fills a wrapping row. It must not shrink: Yoga gives a row's only item that both
+ * grows and shrinks a basis of 0, and its siblings then never wrap.
+ */
+export const wrappingItem = { flexGrow: 1, flexShrink: 0, maxWidth: '100%' } as const;

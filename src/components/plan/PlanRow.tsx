@@ -8,7 +8,7 @@ import { formatDuration, formatSpokenDuration } from '../../i18n/formatDuration'
 import { formatDegrees } from '../../i18n/formatUnits';
 import { formatSourceLabel } from '../../i18n/formatWeatherSource';
 import { translate } from '../../i18n/translate';
-import { spacing } from '../../theme/metrics';
+import { spacing, wrappingItem } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/useTheme';
 import { getBringInBadge, getExposureBadge, getPausedBadge } from '../move/moveBadges';
 import { AppText } from '../ui/AppText';
@@ -119,8 +119,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   temperatures: { lineHeight: 21 },
   advice: {
-    flexGrow: 1,
-    flexShrink: 1,
+    ...wrappingItem,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

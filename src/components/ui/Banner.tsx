@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radius, spacing } from '../../theme/metrics';
+import { radius, spacing, wrappingItem } from '../../theme/metrics';
 import { type Tone, TONES } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: wrappingItem,
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, maxWidth: '100%' },
   action: { minWidth: 72, paddingHorizontal: 14 },
 });

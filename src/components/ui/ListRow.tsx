@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
-import { spacing } from '../../theme/metrics';
+import { spacing, wrappingItem } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  text: { ...wrappingItem, paddingVertical: spacing.xs },
 });

@@ -11,6 +11,8 @@ interface Props<Value> {
   options: readonly Value[];
   getLabel(value: Value): string;
   onChange(value: Value): void;
+  /** Sizes the control to its labels instead of its parent. */
+  isInline?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -19,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   options,
   getLabel,
   onChange,
+  isInline,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   return (
@@ -29,7 +32,11 @@ export function SegmentedControl<Value extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.selectedSegment]}
+          style={[
+            styles.segment,
+            !isInline && styles.stretchedSegment,
+            option === value && styles.selectedSegment,
+          ]}
         >
           <AppText variant="label" color={option === value ? 'primary' : 'text'}>
             {getLabel(option)}
@@ -48,7 +55,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.border,
   },
   segment: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
@@ -56,5 +62,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     borderRadius: radius.card,
   },
+  stretchedSegment: { flexGrow: 1 },
   selectedSegment: { backgroundColor: colors.surface },
 }));

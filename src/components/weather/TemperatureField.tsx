@@ -5,7 +5,7 @@ import { stepTemperatureText, type WeatherFieldError } from '../../domain/weathe
 import { useDisplay } from '../../i18n/DisplayContext';
 import { formatTemperature } from '../../i18n/formatUnits';
 import { translate } from '../../i18n/translate';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, spacing, wrappingItem } from '../../theme/metrics';
 import { textVariants } from '../../theme/typography';
 import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
@@ -88,7 +88,7 @@ const useStyles = createStylesHook((colors) => ({
   card: { gap: spacing.sm, padding: 14, borderWidth: 2, borderColor: colors.surface },
   invalidCard: { borderColor: colors.danger },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  labels: { flexGrow: 1, flexShrink: 1 },
+  labels: wrappingItem,
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   degreeSign: { position: 'absolute', top: spacing.xs, right: spacing.xs, pointerEvents: 'none' },
   input: {

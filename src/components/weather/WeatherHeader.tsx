@@ -7,7 +7,7 @@ import { useDisplay } from '../../i18n/DisplayContext';
 import { formatDegrees, formatWind } from '../../i18n/formatUnits';
 import { formatSourceLine } from '../../i18n/formatWeatherSource';
 import { translate } from '../../i18n/translate';
-import { spacing } from '../../theme/metrics';
+import { spacing, wrappingItem } from '../../theme/metrics';
 import { Landscape, type Scene } from '../illustrations/Landscape';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -123,6 +123,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  source: { flexGrow: 1, flexBasis: 140, paddingVertical: spacing.sm },
+  source: { ...wrappingItem, flexBasis: 140, paddingVertical: spacing.sm },
   link: { justifyContent: 'center' },
 });

@@ -77,6 +77,7 @@ export function WeatherSettings(): ReactElement {
               options={['celsius', 'fahrenheit']}
               getLabel={(option) => translate(`format.unitSymbol.${option}`)}
               onChange={setUnits}
+              isInline
             />
           }
         />
