@@ -131,3 +131,12 @@ it('lists stage events newest first, on the dates on which they took effect', as
     { date: '2027-05-11', kind: 'started', detail: '4' },
   ]);
 });
+
+it('caps a scorch logged the next morning below the 180 minutes that caused it', async () => {
+  await app.actions.setOutcome([plantId], 'done');
+  await resumeAfter(app);
+
+  await app.actions.addLeafLog(plantId, 'scorched', '');
+
+  expect(app.getGarden().plants[0].move.minutesOutside).toBe(150);
+});

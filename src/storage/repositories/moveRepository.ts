@@ -29,16 +29,22 @@ export async function readMovesByPlantId(
   return new Map(rows.map((row) => [row.plantId, parseMoveRow(row)]));
 }
 
+/**
+ * Reads the plant's latest non-zero minutes, limited to those of its latest done move. Damage that
+ * is logged in the morning comes from that move, not from today's longer, pending one.
+ */
 export async function readLatestNonZeroMinutes(
   connection: SqlConnection,
   plantId: string
 ): Promise<number | null> {
-  const rows = await connection.getAllAsync<Pick<DailyMove, 'minutesOutside'>>(
-    `SELECT minutesOutside FROM daily_moves
-     WHERE plantId = ? AND minutesOutside > 0 ORDER BY date DESC LIMIT 1`,
+  const moves = await connection.getAllAsync<Pick<DailyMove, 'minutesOutside' | 'outcome'>>(
+    `SELECT minutesOutside, outcome FROM daily_moves
+     WHERE plantId = ? AND minutesOutside > 0 ORDER BY date DESC`,
     [plantId]
   );
-  return rows[0]?.minutesOutside ?? null;
+  if (moves.length === 0) return null;
+  const latestDoneMove = moves.find(({ outcome }) => outcome === 'done');
+  return Math.min(moves[0].minutesOutside, latestDoneMove?.minutesOutside ?? Infinity);
 }
 
 export function saveMoves(connection: SqlConnection, moves: DailyMove[]): Promise<void> {
