@@ -28,6 +28,8 @@ function mergeEntry(entry: WeatherEntry, provided: MergedWeather | undefined): M
     highC: entry.isHighConfirmed ? entry.highC : unconfirmedValues.highC,
     isLowTypical: !entry.isLowConfirmed && isUnconfirmedTypical,
     isHighTypical: !entry.isHighConfirmed && isUnconfirmedTypical,
+    isSkyTypical: provided?.source === 'typical' && entry.cloudPct === provided.cloudPct,
+    isWindTypical: provided?.source === 'typical' && entry.maxWindKmh === provided.maxWindKmh,
     isStorm: entry.isStorm,
     forecastId: provided?.forecastId ?? null,
     updatedAt: entry.enteredAt,

@@ -70,10 +70,17 @@ export function restartPlant(
   };
 }
 
-/** A change of moveType restarts the path, today or on a later details.startDate. */
+/** True for a new moveType, and for postponing a path under way, since hardening wears off indoors. */
+export function requiresRestart(plant: Plant, details: PlantDetails, today: LocalDate): boolean {
+  const isUnderWay = plant.currentDay > 1 && plant.status !== 'complete';
+  const isPostponed = details.startDate !== plant.startDate && details.startDate > today;
+  return details.moveType !== plant.moveType || (isUnderWay && isPostponed);
+}
+
+/** A restart begins today or on a later details.startDate. */
 export function editPlant(state: PlantState, details: PlantDetails, today: LocalDate): PlantUpdate {
   const editedState = { ...state, plant: { ...state.plant, ...details } };
-  if (details.moveType === state.plant.moveType) return { state: editedState, history: [] };
+  if (!requiresRestart(state.plant, details, today)) return { state: editedState, history: [] };
   return restartPlant(editedState, today, details.startDate > today ? details.startDate : today);
 }
 

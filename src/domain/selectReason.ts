@@ -41,7 +41,8 @@ export function selectReason(
   minutesOutside: number,
   bringInTonight: boolean
 ): Reason {
-  const isTypical = weather.source === 'typical';
+  const isTypical = weather.isSkyTypical ?? weather.source === 'typical';
+  const isWindTypical = weather.isWindTypical ?? weather.source === 'typical';
 
   if (minutesOutside === plant.recoveryCapMinutes) return { code: 'recovery' };
   if (plant.currentDay === plant.pathLength) {
@@ -51,7 +52,9 @@ export function selectReason(
     return { code: 'bright', uvIndex: weather.uvIndexMax, isClear: isClear(weather), isTypical };
   }
   if (isOvercast(weather)) return { code: 'overcast', isTypical };
-  if (isWindy(weather)) return { code: 'wind', windKmh: weather.maxWindKmh, isTypical };
+  if (isWindy(weather)) {
+    return { code: 'wind', windKmh: weather.maxWindKmh, isTypical: isWindTypical };
+  }
   if (plant.toleranceOffset < 0) return { code: 'toleranceLowered' };
   if (plant.toleranceOffset > 0) return { code: 'toleranceRaised' };
   if (bringInTonight && isNightTooCold(plant, weather)) {

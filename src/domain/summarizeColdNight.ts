@@ -1,6 +1,7 @@
 import { needsColdProtection } from './aftercare';
 import type { PlantState } from './types/garden';
 import type { Conditions } from './types/weather';
+import { isNightTooCold } from './weatherRules';
 import { isTooColdToStayOut } from './weatherRules';
 
 export interface ColdNight {
@@ -35,4 +36,15 @@ export function summarizeColdNight(
     aftercareNames: listPlantNames(affectedStates.filter(({ move }) => !move)),
     weather,
   };
+}
+
+/** Returns the plants that go outdoors and for which the night after lastNight.date is too cold. */
+export function listPlantsAtRisk(states: PlantState[], lastNight: Conditions): string[] {
+  return listPlantNames(
+    states.filter((state) =>
+      state.move
+        ? state.plant.moveType !== 'windowChange' && isNightTooCold(state.plant, lastNight)
+        : needsColdProtection(state, lastNight)
+    )
+  );
 }

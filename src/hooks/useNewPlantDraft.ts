@@ -32,6 +32,8 @@ export function useNewPlantDraft(): NewPlantDraft {
   const tappedPresetInName =
     tappedPreset && containsPresetName(name, tappedPreset) ? tappedPreset : null;
   const preset = findPlantPreset(name) ?? tappedPresetInName;
+  // An unknown name gets cautious traits, but a nickname must not reverse the tapped preset's move.
+  const { moveType, origin } = suggestPlantTraits(preset ?? tappedPreset, today, latitude);
 
   function changeName(nextName: string): void {
     setName(nextName);
@@ -49,6 +51,8 @@ export function useNewPlantDraft(): NewPlantDraft {
   return {
     details: {
       ...suggestPlantTraits(preset, today, latitude),
+      moveType,
+      origin,
       startDate: today,
       ...overrides,
       name,

@@ -31,10 +31,15 @@ interface WeatherDraft {
 export function useWeatherDraft(): WeatherDraft {
   const garden = usePlanner((state) => state.garden);
   const { clock } = useServices();
-  const [dates] = useState(() => listDates(garden.today, PLAN_DAY_COUNT));
-  const [selectedDate, selectDate] = useState(garden.today);
-  const [editedForms, setEditedForms] = useState<WeatherForm[]>([]);
+  const [tappedDate, selectDate] = useState(garden.today);
+  const [storedForms, setEditedForms] = useState<WeatherForm[]>([]);
 
+  // The dates follow today, because the screen can stay open overnight.
+  const dates = listDates(garden.today, PLAN_DAY_COUNT);
+  const selectedDate = dates.includes(tappedDate) ? tappedDate : garden.today;
+  const editedForms = storedForms.filter(
+    (storedForm) => dates.includes(storedForm.date) || parseForm(storedForm).entry
+  );
   const otherForms = editedForms.filter(({ date }) => date !== selectedDate);
   const form =
     editedForms.find(({ date }) => date === selectedDate) ??

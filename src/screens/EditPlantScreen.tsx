@@ -9,12 +9,14 @@ import { DiscardDialog } from '../components/ui/DiscardDialog';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ScrollScreen } from '../components/ui/ScrollScreen';
 import { showSuccessToast } from '../components/ui/toasts';
+import { requiresRestart } from '../domain/plantLifecycle';
 import { findPlantPreset } from '../domain/searchPlantPresets';
 import { PLANT_NAME_RULE, validateText } from '../domain/textInput';
 import type { PlantDetails } from '../domain/types/plant';
 import { useFormLifecycle } from '../hooks/useFormLifecycle';
 import { useActions } from '../hooks/usePlanner';
 import { usePlantState } from '../hooks/usePlantState';
+import { useDisplay } from '../i18n/DisplayContext';
 import { translate } from '../i18n/translate';
 import type { ScreenProps } from './routes';
 import { SeasonNotice } from './shared/SeasonNotice';
@@ -25,7 +27,7 @@ export function EditPlantScreen({ navigation, route }: ScreenProps<'EditPlant'>)
   const [changes, setChanges] = useState<Partial<PlantDetails>>({});
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
   const details: PlantDetails = { ...plant, ...changes };
-  const isMoveTypeChanged = details.moveType !== plant.moveType;
+  const isRestart = requiresRestart(plant, details, useDisplay().today);
   const { scrollRef, ...form } = useFormLifecycle(!isDeepEqual(details, plant), () =>
     navigation.popTo('Today')
   );
@@ -46,7 +48,7 @@ export function EditPlantScreen({ navigation, route }: ScreenProps<'EditPlant'>)
 
   function handleSave(): void {
     if (validateText(details.name, PLANT_NAME_RULE)) form.rejectSubmission();
-    else if (isMoveTypeChanged) setIsConfirmingRestart(true);
+    else if (isRestart) setIsConfirmingRestart(true);
     else void savePlant();
   }
 
@@ -69,7 +71,7 @@ export function EditPlantScreen({ navigation, route }: ScreenProps<'EditPlant'>)
         details={details}
         onChange={changeFields}
         moveAdvice={
-          (plant.currentDay === 1 || isMoveTypeChanged) && (
+          (plant.currentDay === 1 || isRestart) && (
             <SeasonNotice plant={details} onUseDate={(startDate) => changeFields({ startDate })} />
           )
         }

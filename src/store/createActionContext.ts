@@ -71,8 +71,9 @@ export function createActionContext(services: Services, store: StateStore): Acti
       await mutex.runExclusive(async () => {
         const { launchStatus, garden } = store.getState();
         // A write from a garden that was not loaded would overwrite the stored one.
-        if (launchStatus !== 'ready')
+        if (launchStatus !== 'ready') {
           throw new Error(`launchStatus must be ready, got ${launchStatus}`);
+        }
         if (garden.today !== getToday(clock)) await commitElapsedDays();
         await task(store.getState().garden, clock.getNow());
       });

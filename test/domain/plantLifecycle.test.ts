@@ -100,3 +100,11 @@ describe('completePlantEarly', () => {
     expect(completePlantEarly(state)).toEqual({ state, history: [] });
   });
 });
+
+it('restarts a path under way when its start date moves into the future', () => {
+  const state = buildPlantState({ currentDay: 8 });
+
+  const { plant } = editPlant(state, buildPlantDetails({ startDate: '2027-12-01' }), TODAY).state;
+
+  expect(plant).toMatchObject({ currentDay: 1, startDate: '2027-12-01' });
+});

@@ -98,6 +98,16 @@ describe('presets', () => {
     expect(queryButton('Frost sensitivity: Tender')).toBeOnTheScreen();
   });
 
+  it('keeps the move of a tapped preset under a nickname', async () => {
+    await openAddPlant();
+    await enterText('Name', 'monst');
+    await pressControl('radio', 'Monstera');
+
+    await enterText('Name', 'Monty');
+
+    expect(queryButton('Move: Brighter window')).toBeOnTheScreen();
+  });
+
   it('steers a houseplant back to the window move', async () => {
     await openAddPlant();
     await enterText('Name', 'Monstera');

@@ -67,6 +67,8 @@ export interface Conditions extends WeatherDay {
   isStorm?: boolean;
   isLowTypical?: boolean;
   isHighTypical?: boolean;
+  isSkyTypical?: boolean;
+  isWindTypical?: boolean;
 }
 
 /** The result of merging the cache and the entries for one date. */

@@ -129,6 +129,7 @@ export const moveText = {
       one: 'Cover %{names} or bring it in tonight',
       other: 'Cover %{names} or bring them in tonight',
     },
+    untilMorning: 'Keep %{names} in or covered until morning',
     actualLow: 'Low of %{temperature} tonight',
     typicalLow: 'Nights here can drop to %{degrees} in %{month}',
     enterLow: "Enter tonight's low",

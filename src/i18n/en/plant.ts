@@ -52,7 +52,8 @@ export const plantText = {
     deleteConfirm: 'Delete',
     deleted: '%{name} deleted',
     changeMoveTitle: 'Start a new path?',
-    changeMoveMessage: 'A different move starts again at day 1. Notes and history are kept.',
+    changeMoveMessage:
+      'A different move or a later start begins again at day 1. Notes and history are kept.',
     changeMoveConfirm: 'Save and restart',
   },
   season: {
@@ -64,6 +65,7 @@ export const plantText = {
     neverCold: 'Nights here are rarely too cold for it, so it can usually stay out all year.',
     alreadyCold: 'Nights here are usually too cold for it by now. Bring it in without delay.',
     alwaysHot: 'It is usually too hot here. Enter the weather on cooler days to make progress.',
+    finishBringIn: 'Its outdoor season is over. Keep it in until spring.',
     useDate: 'Start on %{date}',
   },
   detail: {

@@ -13,7 +13,7 @@ export const settingsText = {
     heatAlerts: 'Heat alerts',
     notificationsDeniedTitle: 'Notifications are off for Sunstep',
     notificationsDeniedMessage:
-      "Reminders and alerts stay off until you allow them in your phone's settings.",
+      'Allow notifications, then switch on the reminders and alerts that you want.',
     proActive: 'Unlocked. Thank you!',
     proOffer: 'All your plants, alerts and more',
     guidance: 'About the guidance',

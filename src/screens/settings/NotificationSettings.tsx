@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/ui/Banner';
 import { DateTimeRow } from '../../components/ui/DateTimeRow';
 import type { IconName } from '../../components/ui/Icon';
 import { LockedRow } from '../../components/ui/LockedRow';
@@ -14,6 +13,7 @@ import type {
 } from '../../store/actions/notificationActions';
 import { selectSettings } from '../../store/selectors';
 import { useAppNavigation } from '../routes';
+import { PermissionBanner } from '../shared/PermissionBanner';
 
 export function LockedNotificationSettings(): ReactElement {
   const navigation = useAppNavigation();
@@ -38,7 +38,7 @@ export function LockedNotificationSettings(): ReactElement {
 }
 
 export function NotificationSettings(): ReactElement {
-  const { setNotificationToggle, setReminderTime, openAppSettings } = useActions();
+  const { setNotificationToggle, setReminderTime } = useActions();
   const settings = usePlanner(selectSettings);
   const permission = usePlanner((state) => state.notificationPermission);
   const getDisclosure = useDisclosureGroup();
@@ -69,15 +69,10 @@ export function NotificationSettings(): ReactElement {
 
   return (
     <>
-      {permission === 'denied' && (
-        <Banner
-          tone="sun"
-          icon="notifications-off-outline"
-          title={translate('settings.notificationsDeniedTitle')}
-          message={translate('settings.notificationsDeniedMessage')}
-          actions={[{ label: translate('common.openSettings'), onPress: openAppSettings }]}
-        />
-      )}
+      <PermissionBanner
+        title={translate('settings.notificationsDeniedTitle')}
+        message={translate('settings.notificationsDeniedMessage')}
+      />
       <RowGroup>
         {renderToggle('reminders', 'alarm-outline')}
         {renderTime('putOutTime', 'sunny-outline')}

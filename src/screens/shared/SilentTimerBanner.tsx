@@ -1,25 +1,12 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/ui/Banner';
-import { useActions, usePlanner } from '../../hooks/usePlanner';
 import { translate } from '../../i18n/translate';
+import { PermissionBanner } from './PermissionBanner';
 
-/** Render while a timer runs. Shows nothing when notifications are allowed. */
-export function SilentTimerBanner(): ReactElement | null {
-  const { openAppSettings, requestNotificationPermission } = useActions();
-  const permission = usePlanner((state) => state.notificationPermission);
-  if (permission === 'granted') return null;
-
-  const action =
-    permission === 'denied'
-      ? { label: translate('common.openSettings'), onPress: openAppSettings }
-      : { label: translate('timer.allowNotifications'), onPress: requestNotificationPermission };
+export function SilentTimerBanner(): ReactElement {
   return (
-    <Banner
-      tone="sun"
-      icon="notifications-off-outline"
+    <PermissionBanner
       title={translate('timer.silentTitle')}
       message={translate('timer.silentMessage')}
-      actions={[action]}
     />
   );
 }

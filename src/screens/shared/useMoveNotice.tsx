@@ -13,6 +13,22 @@ import { selectForecastStatus, selectTodayConditions } from '../../store/selecto
 import { useAppNavigation } from '../routes';
 import { SeasonNotice } from './SeasonNotice';
 
+function FinishBringInNotice({ plantId }: { plantId: string }): ReactElement {
+  const { completePlant } = useActions();
+  const action = {
+    label: translate('detail.completeConfirm'),
+    onPress: () => completePlant(plantId),
+  };
+  return (
+    <Banner
+      tone="sun"
+      icon="home-outline"
+      message={translate('season.finishBringIn')}
+      actions={[action]}
+    />
+  );
+}
+
 /** Returns the follow-up to a move that missing or typical weather decided, or null. */
 export function useMoveNotice({ plant, move }: PlantState): ReactElement | null {
   const navigation = useAppNavigation();
@@ -35,11 +51,10 @@ export function useMoveNotice({ plant, move }: PlantState): ReactElement | null 
   }
 
   const hasTypicalTemperatureReason = 'temperatureC' in move.reason && move.reason.isTypical;
-  // Heat decides the season only for a path that ends outdoors.
-  const isSeasonalPause =
-    move.paused && (move.reason.code !== 'heat' || endsOutdoors(plant.moveType));
-  if (isSeasonalPause && hasTypicalTemperatureReason) {
-    return <SeasonNotice plant={plant} />;
+  if (move.paused && hasTypicalTemperatureReason) {
+    if (endsOutdoors(plant.moveType)) return <SeasonNotice plant={plant} />;
+    // A bringIn path that stays paused all winter would send the plant into full sun in spring.
+    if (move.reason.code !== 'heat') return <FinishBringInNotice plantId={plant.id} />;
   }
   if (!isBroughtInByMargin(plant, weather)) return null;
 

@@ -1,13 +1,40 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Banner } from '../../components/ui/Banner';
-import { listPlantNames, summarizeColdNight } from '../../domain/summarizeColdNight';
+import { addCalendarDays } from '../../domain/dates';
+import {
+  listPlantNames,
+  listPlantsAtRisk,
+  summarizeColdNight,
+} from '../../domain/summarizeColdNight';
+import { useIsBeforeMorning } from '../../hooks/useIsBeforeMorning';
 import { useActions, usePlanner } from '../../hooks/usePlanner';
 import { useDisplay } from '../../i18n/DisplayContext';
 import { formatNames } from '../../i18n/formatNames';
-import { formatColdNight } from '../../i18n/formatNotification';
+import { formatColdNight, formatNightLow } from '../../i18n/formatNotification';
 import { translate } from '../../i18n/translate';
 import { selectTodayWeather, selectUnmarkedPlants } from '../../store/selectors';
+
+/** Keeps last night's warning after midnight, because the coldest hours are still to come. */
+export function OvernightBanner(): ReactElement | null {
+  const { units } = useDisplay();
+  const { plants, today, weatherByDate } = usePlanner((state) => state.garden);
+  const isBeforeMorning = useIsBeforeMorning();
+  const lastNight = weatherByDate[addCalendarDays(today, -1)];
+  if (!isBeforeMorning || !lastNight) return null;
+
+  const names = listPlantsAtRisk(plants, lastNight);
+  if (names.length === 0) return null;
+  const title = translate('coldNight.untilMorning', { names: formatNames(names) });
+  return (
+    <Banner
+      tone="cold"
+      icon="moon"
+      title={title}
+      message={`${formatNightLow(lastNight, units)}.`}
+    />
+  );
+}
 
 export function ColdNightBanner(): ReactElement | null {
   const { units } = useDisplay();

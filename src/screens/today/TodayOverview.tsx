@@ -13,7 +13,7 @@ import { useAppNavigation } from '../routes';
 import { ForecastBanner } from '../shared/ForecastBanner';
 import { SilentTimerBanner } from '../shared/SilentTimerBanner';
 import { BulkActions } from './BulkActions';
-import { ColdNightBanner, UnmarkedMovesBanner } from './TodayBanners';
+import { ColdNightBanner, OvernightBanner, UnmarkedMovesBanner } from './TodayBanners';
 
 /** Everything above the plant cards. */
 export function TodayOverview(): ReactElement {
@@ -32,6 +32,7 @@ export function TodayOverview(): ReactElement {
         onEnterWeather={() => navigation.navigate('EnterWeather')}
       />
       <ForecastBanner />
+      <OvernightBanner />
       <ColdNightBanner />
       <UnmarkedMovesBanner />
       <BulkActions />
