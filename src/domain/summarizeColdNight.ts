@@ -1,8 +1,7 @@
 import { needsColdProtection } from './aftercare';
 import type { PlantState } from './types/garden';
 import type { Conditions } from './types/weather';
-import { isNightTooCold } from './weatherRules';
-import { isTooColdToStayOut } from './weatherRules';
+import { isNightTooCold, isTooColdToStayOut } from './weatherRules';
 
 export interface ColdNight {
   /** Every plant that comes in tonight, and every plant without a move that needs protection. */

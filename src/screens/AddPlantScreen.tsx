@@ -38,6 +38,7 @@ function PlaceLine(): ReactElement {
 
 export function AddPlantScreen({ navigation }: ScreenProps<'AddPlant'>): ReactElement {
   const { addPlant } = useActions();
+  const { today } = useDisplay();
   const { details, preset, suggestedPresets, hasChanges, changeName, changeFields, selectPreset } =
     useNewPlantDraft();
   const [reachedDay, setReachedDay] = useState(1);
@@ -70,7 +71,7 @@ export function AddPlantScreen({ navigation }: ScreenProps<'AddPlant'>): ReactEl
           ]}
         />
       )}
-      {hasChanges && (
+      {hasChanges && details.startDate >= today && (
         <SeasonNotice plant={details} onUseDate={(startDate) => changeFields({ startDate })} />
       )}
     </>
