@@ -21,6 +21,11 @@ export const PLACE_SEARCH_STATES: ScreenState[] = [
     expected: /^Oregon, /,
   },
   {
+    name: 'search-many-results',
+    runSteps: (drivers) => searchPlaces(drivers, 'USA'),
+    expected: /^Show all \d+ places/,
+  },
+  {
     name: 'search-no-match',
     runSteps: (drivers) => searchPlaces(drivers, 'Zzyzx'),
     expected: 'No match for “Zzyzx”',

@@ -1,5 +1,5 @@
 import { suspendTimeouts } from '../support/timeouts';
-import { completePathYesterday } from './commonSteps';
+import { completePathYesterday, moveToJanuary } from './commonSteps';
 import { MOVE_STATES } from './moves';
 import type { ScreenState } from './screenState';
 
@@ -13,6 +13,32 @@ export const TODAY_STATES: ScreenState[] = [
     garden: 'New to Pro',
     runSteps: ({ devPanel }) => devPanel.tapButton('+1 day'),
     expected: "Did you do yesterday's moves?",
+  },
+  {
+    name: 'today-frost-after-midnight',
+    kind: 'warning',
+    garden: 'One plant',
+    runSteps: async ({ app, devPanel, page }) => {
+      await app.tapControl('Enter weather');
+      await app.fillField("Tonight's low", '-2');
+      await app.tapControl('Save weather');
+      await app.expectText('Paused');
+      await page.clock.setSystemTime('2027-05-12T00:30:00-07:00');
+      await devPanel.tapButton('Refresh');
+    },
+    expected: 'Keep Tomato in or covered until morning',
+  },
+  {
+    name: 'today-bring-in-season-over',
+    garden: 'No plants',
+    runSteps: async (drivers) => {
+      await moveToJanuary(drivers);
+      await drivers.app.tapControl('Add a plant');
+      await drivers.app.tapControl('Lemon', 'radio');
+      await drivers.app.getControl(/^Move: /, 'combobox').selectOption('Fall bring-in');
+      await drivers.app.tapControl('Save plant');
+    },
+    expected: /^Its outdoor season is over/,
   },
   {
     name: 'today-all-put-out',
