@@ -72,7 +72,7 @@ export function PlantDetailScreen({ navigation, route }: ScreenProps<'PlantDetai
       {!isComplete && (
         <PathProgressCard state={state} finishDate={finishDate} isReadOnly={isReadOnly} />
       )}
-      {move && (
+      {move && !isComplete && (
         <Banner
           tone="primary"
           icon="bulb-outline"

@@ -17,6 +17,7 @@ import { Icon } from '../ui/Icon';
 import { describeMissingMinutes, formatPlanDate } from './describePlanDay';
 
 const DATE_COLUMN_WIDTH = 56;
+const MIN_ADVICE_WIDTH = 92;
 
 interface Props {
   day: PlanDay;
@@ -86,15 +87,17 @@ export function PlanRow({ day, moveType }: Props): ReactElement {
           </AppText>
         </View>
       )}
-      <View style={styles.advice}>
+      <View style={[styles.advice, { flexBasis: MIN_ADVICE_WIDTH * fontScale }]}>
         {move ? (
           <>
             <Badge {...getRowBadge(move, moveType)} />
-            <AppText variant="label" style={styles.minutes}>
-              {formatDuration(move.minutesOutside, 'compact')}
-            </AppText>
-            <View style={styles.bringIn}>
-              {move.bringInTonight && <Icon name="moon" color="cold" size={16} />}
+            <View style={styles.duration}>
+              <AppText variant="label" style={styles.minutes}>
+                {formatDuration(move.minutesOutside, 'compact')}
+              </AppText>
+              <View style={styles.bringIn}>
+                {move.bringInTonight && <Icon name="moon" color="cold" size={16} />}
+              </View>
             </View>
           </>
         ) : (
@@ -112,7 +115,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
@@ -124,8 +127,9 @@ const useStyles = createStylesHook((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: 6,
+    gap: spacing.xs,
   },
+  duration: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   minutes: { minWidth: 50, textAlign: 'right' },
   bringIn: { width: 16 },
 }));

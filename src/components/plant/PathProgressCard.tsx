@@ -49,6 +49,7 @@ export function PathProgressCard({ state, finishDate, isReadOnly }: Props): Reac
         {bands.map(({ label, widthPct }) => (
           <AppText
             key={label}
+            maxFontSizeMultiplier={1.4}
             variant="caption"
             color="textSecondary"
             style={[styles.band, { minWidth: `${widthPct}%` }]}

@@ -30,7 +30,7 @@ export function Banner({ tone, icon, title, message, actions = [] }: Props): Rea
     <View
       style={[
         styles.banner,
-        hasActions && styles.topAligned,
+        hasActions && title !== undefined && styles.topAligned,
         { backgroundColor: colors[background] },
       ]}
     >

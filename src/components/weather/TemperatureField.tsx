@@ -7,11 +7,15 @@ import { formatTemperature } from '../../i18n/formatUnits';
 import { translate } from '../../i18n/translate';
 import { MIN_TOUCH_SIZE, spacing, wrappingItem } from '../../theme/metrics';
 import { textVariants } from '../../theme/typography';
+import { useLayout } from '../../theme/useLayout';
 import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { FieldError } from '../ui/FieldError';
 import { IconButton } from '../ui/IconButton';
+
+const INPUT_WIDTH = 100;
+const UNIT_WIDTH = 30;
 
 interface Props {
   label: string;
@@ -32,6 +36,7 @@ export function TemperatureField({
 }: Props): ReactElement {
   const styles = useStyles();
   const { units } = useDisplay();
+  const { isCompact } = useLayout();
   const range = {
     minimum: formatTemperature(MIN_TEMPERATURE_C, units),
     maximum: formatTemperature(MAX_TEMPERATURE_C, units),
@@ -46,14 +51,14 @@ export function TemperatureField({
             {hint}
           </AppText>
         </View>
-        <View style={styles.stepper}>
+        <View style={[styles.stepper, isCompact && styles.wideStepper]}>
           <IconButton
             icon="remove"
             background="primarySurface"
             label={translate('weatherForm.decrease', { label })}
             onPress={() => onChange(stepTemperatureText(text, -1, units))}
           />
-          <View>
+          <View style={styles.inputBox}>
             <TextInput
               aria-label={label}
               value={text}
@@ -66,8 +71,14 @@ export function TemperatureField({
               maxFontSizeMultiplier={1.2}
               style={styles.input}
             />
-            <AppText aria-hidden variant="value" allowFontScaling={false} style={styles.degreeSign}>
-              °
+            <AppText
+              aria-hidden
+              variant="badge"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.2}
+              style={styles.unit}
+            >
+              {translate(`format.unitSymbol.${units}`)}
             </AppText>
           </View>
           <IconButton
@@ -88,20 +99,21 @@ const useStyles = createStylesHook((colors) => ({
   card: { gap: spacing.sm, padding: 14, borderWidth: 2, borderColor: colors.surface },
   invalidCard: { borderColor: colors.danger },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  labels: wrappingItem,
+  labels: { ...wrappingItem, flexBasis: 90 },
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  degreeSign: { position: 'absolute', top: spacing.xs, right: spacing.xs, pointerEvents: 'none' },
+  wideStepper: { width: '100%', justifyContent: 'space-between' },
+  inputBox: { borderRadius: spacing.md, backgroundColor: colors.background },
+  unit: { position: 'absolute', top: 7, left: INPUT_WIDTH - UNIT_WIDTH + 2, pointerEvents: 'none' },
   input: {
-    width: 80,
+    width: INPUT_WIDTH,
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 0,
     paddingLeft: 0,
-    paddingRight: spacing.sm,
+    paddingRight: UNIT_WIDTH,
     borderRadius: spacing.md,
-    backgroundColor: colors.background,
     color: colors.text,
     fontFamily: textVariants.title.fontFamily,
     fontSize: textVariants.title.fontSize,
-    textAlign: 'center',
+    textAlign: 'right',
   },
 }));

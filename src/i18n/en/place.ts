@@ -30,7 +30,7 @@ export const placeText = {
   placeSearch: {
     title: 'Choose a place',
     label: 'Town or city',
-    placeholder: 'Such as Portland or Leeds',
+    placeholder: 'Such as Portland',
     idleTitle: 'Find the nearest large town',
     idleMessage: 'Pick one with weather like yours. Height and distance from the sea matter most.',
     searching: 'Searching…',

@@ -27,7 +27,7 @@ export const plantText = {
     addTitle: 'Add a plant',
     editTitle: 'Edit plant',
     name: 'Name',
-    namePlaceholder: 'Type a name or pick one',
+    namePlaceholder: 'Type or pick one',
     nameEmpty: 'Give your plant a name. Spaces alone do not count.',
     noPreset: 'New to Sunstep, so it starts with cautious settings. Adjust them below.',
     moveSection: 'The move',
