@@ -26,9 +26,11 @@ export function measureControls(controls: Locator): Promise<ControlBox[]> {
     elements.map((element) => {
       const { width, height, left, right } = element.getBoundingClientRect();
       const label = element.ariaLabel ?? element.textContent;
-      // A ScrollView wraps its children in one content container.
-      const { overflowX } = getComputedStyle(element.parentElement?.parentElement ?? element);
-      return { label, width, height, left, right, isInHorizontalScrollView: overflowX === 'auto' };
+      let scrollView = element.parentElement;
+      while (scrollView && getComputedStyle(scrollView).overflowX !== 'auto') {
+        scrollView = scrollView.parentElement;
+      }
+      return { label, width, height, left, right, isInHorizontalScrollView: scrollView !== null };
     })
   );
 }
