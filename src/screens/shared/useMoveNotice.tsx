@@ -5,7 +5,9 @@ import { Button } from '../../components/ui/Button';
 import { isBroughtInByMargin } from '../../domain/calculateDailyMove';
 import { endsOutdoors } from '../../domain/paths';
 import type { PlantState } from '../../domain/types/garden';
+import type { Plant } from '../../domain/types/plant';
 import { useActions, usePlanner } from '../../hooks/usePlanner';
+import { useIsReadOnly } from '../../hooks/usePlantState';
 import { useDisplay } from '../../i18n/DisplayContext';
 import { formatNightLow } from '../../i18n/formatNotification';
 import { translate } from '../../i18n/translate';
@@ -13,18 +15,19 @@ import { selectForecastStatus, selectTodayConditions } from '../../store/selecto
 import { useAppNavigation } from '../routes';
 import { SeasonNotice } from './SeasonNotice';
 
-function FinishBringInNotice({ plantId }: { plantId: string }): ReactElement {
+function FinishBringInNotice({ plant }: { plant: Plant }): ReactElement {
   const { completePlant } = useActions();
+  const isReadOnly = useIsReadOnly(plant);
   const action = {
     label: translate('detail.completeConfirm'),
-    onPress: () => completePlant(plantId),
+    onPress: () => completePlant(plant.id),
   };
   return (
     <Banner
       tone="sun"
       icon="home-outline"
       message={translate('season.finishBringIn')}
-      actions={[action]}
+      actions={isReadOnly ? [] : [action]}
     />
   );
 }
@@ -54,7 +57,7 @@ export function useMoveNotice({ plant, move }: PlantState): ReactElement | null 
   if (move.paused && hasTypicalTemperatureReason) {
     if (endsOutdoors(plant.moveType)) return <SeasonNotice plant={plant} />;
     // A bringIn path that stays paused all winter would send the plant into full sun in spring.
-    if (move.reason.code !== 'heat') return <FinishBringInNotice plantId={plant.id} />;
+    if (move.reason.code !== 'heat') return <FinishBringInNotice plant={plant} />;
   }
   if (!isBroughtInByMargin(plant, weather)) return null;
 
