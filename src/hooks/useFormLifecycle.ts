@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-interface FormLifecycle {
+export interface FormLifecycle {
   isSaving: boolean;
   /** True after rejectSubmission, when errors for empty fields are shown. */
   wasSubmitted: boolean;

@@ -4,11 +4,7 @@ import { PlantFields } from '../components/plant/PlantFields';
 import { PlantNameField } from '../components/plant/PlantNameField';
 import { PresetStrip } from '../components/plant/PresetStrip';
 import { Banner } from '../components/ui/Banner';
-import { Button } from '../components/ui/Button';
-import { DiscardDialog } from '../components/ui/DiscardDialog';
 import { IconLine } from '../components/ui/IconLine';
-import { ScreenHeader } from '../components/ui/ScreenHeader';
-import { ScrollScreen } from '../components/ui/ScrollScreen';
 import { showSuccessToast } from '../components/ui/toasts';
 import { endsOutdoors } from '../domain/paths';
 import { PLANT_NAME_RULE, validateText } from '../domain/textInput';
@@ -21,6 +17,7 @@ import { useDisplay } from '../i18n/DisplayContext';
 import { formatDistance } from '../i18n/formatUnits';
 import { translate } from '../i18n/translate';
 import type { ScreenProps } from './routes';
+import { FormScreen } from './shared/FormScreen';
 import { SeasonNotice } from './shared/SeasonNotice';
 
 function PlaceLine(): ReactElement {
@@ -42,7 +39,7 @@ export function AddPlantScreen({ navigation }: ScreenProps<'AddPlant'>): ReactEl
   const { details, preset, suggestedPresets, hasChanges, changeName, changeFields, selectPreset } =
     useNewPlantDraft();
   const [reachedDay, setReachedDay] = useState(1);
-  const { scrollRef, ...form } = useFormLifecycle(hasChanges, () => navigation.popTo('Today'));
+  const form = useFormLifecycle(hasChanges, () => navigation.popTo('Today'));
 
   async function handleSave(): Promise<void> {
     if (validateText(details.name, PLANT_NAME_RULE)) return form.rejectSubmission();
@@ -78,18 +75,11 @@ export function AddPlantScreen({ navigation }: ScreenProps<'AddPlant'>): ReactEl
   );
 
   return (
-    <ScrollScreen
-      scrollRef={scrollRef}
-      header={
-        <ScreenHeader
-          title={translate('plantForm.addTitle')}
-          exitKind="close"
-          onExit={navigation.goBack}
-        />
-      }
-      footer={
-        <Button label={translate('plantForm.save')} isBusy={form.isSaving} onPress={handleSave} />
-      }
+    <FormScreen
+      title={translate('plantForm.addTitle')}
+      form={form}
+      saveLabel={translate('plantForm.save')}
+      onSave={handleSave}
     >
       <PlaceLine />
       <PlantNameField name={details.name} wasSubmitted={form.wasSubmitted} onChange={changeName} />
@@ -108,7 +98,6 @@ export function AddPlantScreen({ navigation }: ScreenProps<'AddPlant'>): ReactEl
         reachedDay={{ value: reachedDay, onChange: setReachedDay }}
         moveAdvice={moveAdvice}
       />
-      <DiscardDialog {...form.discardPrompt} />
-    </ScrollScreen>
+    </FormScreen>
   );
 }

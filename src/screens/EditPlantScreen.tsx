@@ -3,11 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { DeletePlantButton } from '../components/plant/DeletePlantButton';
 import { PlantFields } from '../components/plant/PlantFields';
 import { PlantNameField } from '../components/plant/PlantNameField';
-import { Button } from '../components/ui/Button';
 import { ConfirmDialog } from '../components/ui/ConfirmDialog';
-import { DiscardDialog } from '../components/ui/DiscardDialog';
-import { ScreenHeader } from '../components/ui/ScreenHeader';
-import { ScrollScreen } from '../components/ui/ScrollScreen';
 import { showSuccessToast } from '../components/ui/toasts';
 import { requiresRestart } from '../domain/plantLifecycle';
 import { findPlantPreset } from '../domain/searchPlantPresets';
@@ -19,6 +15,7 @@ import { usePlantState } from '../hooks/usePlantState';
 import { useDisplay } from '../i18n/DisplayContext';
 import { translate } from '../i18n/translate';
 import type { ScreenProps } from './routes';
+import { FormScreen } from './shared/FormScreen';
 import { SeasonNotice } from './shared/SeasonNotice';
 
 export function EditPlantScreen({ navigation, route }: ScreenProps<'EditPlant'>): ReactElement {
@@ -28,9 +25,7 @@ export function EditPlantScreen({ navigation, route }: ScreenProps<'EditPlant'>)
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
   const details: PlantDetails = { ...plant, ...changes };
   const isRestart = requiresRestart(plant, details, useDisplay().today);
-  const { scrollRef, ...form } = useFormLifecycle(!isDeepEqual(details, plant), () =>
-    navigation.popTo('Today')
-  );
+  const form = useFormLifecycle(!isDeepEqual(details, plant), () => navigation.popTo('Today'));
 
   function changeFields(nextChanges: Partial<PlantDetails>): void {
     setChanges((previous) => ({ ...previous, ...nextChanges }));
@@ -53,18 +48,11 @@ export function EditPlantScreen({ navigation, route }: ScreenProps<'EditPlant'>)
   }
 
   return (
-    <ScrollScreen
-      scrollRef={scrollRef}
-      header={
-        <ScreenHeader
-          title={translate('plantForm.editTitle')}
-          exitKind="close"
-          onExit={navigation.goBack}
-        />
-      }
-      footer={
-        <Button label={translate('plantForm.save')} isBusy={form.isSaving} onPress={handleSave} />
-      }
+    <FormScreen
+      title={translate('plantForm.editTitle')}
+      form={form}
+      saveLabel={translate('plantForm.save')}
+      onSave={handleSave}
     >
       <PlantNameField name={details.name} wasSubmitted={form.wasSubmitted} onChange={changeName} />
       <PlantFields
@@ -89,7 +77,6 @@ export function EditPlantScreen({ navigation, route }: ScreenProps<'EditPlant'>)
           onClose={() => setIsConfirmingRestart(false)}
         />
       )}
-      <DiscardDialog {...form.discardPrompt} />
-    </ScrollScreen>
+    </FormScreen>
   );
 }

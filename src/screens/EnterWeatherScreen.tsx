@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
-import { DiscardDialog } from '../components/ui/DiscardDialog';
-import { ScreenHeader } from '../components/ui/ScreenHeader';
-import { ScrollScreen } from '../components/ui/ScrollScreen';
 import { showSuccessToast } from '../components/ui/toasts';
 import { WeatherEffectBanner } from '../components/weather/WeatherEffectBanner';
 import { DateStrip } from '../components/weather/DateStrip';
@@ -13,12 +10,13 @@ import { useActions, usePlanner } from '../hooks/usePlanner';
 import { useWeatherDraft } from '../hooks/useWeatherDraft';
 import { translate } from '../i18n/translate';
 import type { ScreenProps } from './routes';
+import { FormScreen } from './shared/FormScreen';
 
 export function EnterWeatherScreen({ navigation }: ScreenProps<'EnterWeather'>): ReactElement {
   const { saveWeatherEntries, clearWeatherEntry } = useActions();
   const { forecastDays, weatherByDate } = usePlanner((state) => state.garden);
   const draft = useWeatherDraft();
-  const { scrollRef, ...form } = useFormLifecycle(draft.editedDates.length > 0, navigation.goBack);
+  const form = useFormLifecycle(draft.editedDates.length > 0, navigation.goBack);
   const { date } = draft.form;
   const providedDay = forecastDays.find((day) => day.date === date);
   const canClear = weatherByDate[date]?.source === 'manual' || draft.editedDates.includes(date);
@@ -42,34 +40,23 @@ export function EnterWeatherScreen({ navigation }: ScreenProps<'EnterWeather'>):
   }
 
   return (
-    <ScrollScreen
-      scrollRef={scrollRef}
-      header={
-        <ScreenHeader
-          title={translate('weather.enter')}
-          exitKind="close"
-          onExit={navigation.goBack}
-        />
-      }
-      footer={
-        <>
+    <FormScreen
+      title={translate('weather.enter')}
+      form={form}
+      saveLabel={translate('weatherForm.save')}
+      onSave={handleSave}
+      secondaryButton={
+        canClear && (
           <Button
-            label={translate('weatherForm.save')}
-            isBusy={form.isSaving}
-            onPress={handleSave}
+            variant="text"
+            label={translate(
+              providedDay?.source === 'typical'
+                ? 'weatherForm.clear'
+                : 'weatherForm.clearToForecast'
+            )}
+            onPress={handleClear}
           />
-          {canClear && (
-            <Button
-              variant="text"
-              label={translate(
-                providedDay?.source === 'typical'
-                  ? 'weatherForm.clear'
-                  : 'weatherForm.clearToForecast'
-              )}
-              onPress={handleClear}
-            />
-          )}
-        </>
+        )
       }
     >
       <AppText color="textSecondary">{translate('weatherForm.intro')}</AppText>
@@ -87,7 +74,6 @@ export function EnterWeatherScreen({ navigation }: ScreenProps<'EnterWeather'>):
         onChange={draft.changeForm}
       />
       {draft.effect && <WeatherEffectBanner effect={draft.effect} />}
-      <DiscardDialog {...form.discardPrompt} />
-    </ScrollScreen>
+    </FormScreen>
   );
 }

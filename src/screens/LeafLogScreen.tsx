@@ -1,11 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { LeafConditionPicker } from '../components/history/LeafConditionPicker';
 import { AppText } from '../components/ui/AppText';
-import { Button } from '../components/ui/Button';
-import { DiscardDialog } from '../components/ui/DiscardDialog';
 import { FieldError } from '../components/ui/FieldError';
-import { ScreenHeader } from '../components/ui/ScreenHeader';
-import { ScrollScreen } from '../components/ui/ScrollScreen';
 import { TextField } from '../components/ui/TextField';
 import { showSuccessToast } from '../components/ui/toasts';
 import { LEAF_NOTE_RULE, validateText } from '../domain/textInput';
@@ -15,16 +11,14 @@ import { useActions } from '../hooks/usePlanner';
 import { usePlantState } from '../hooks/usePlantState';
 import { translate } from '../i18n/translate';
 import type { ScreenProps } from './routes';
+import { FormScreen } from './shared/FormScreen';
 
 export function LeafLogScreen({ navigation, route }: ScreenProps<'LeafLog'>): ReactElement {
   const { addLeafLog } = useActions();
   const { plant } = usePlantState(route.params.plantId);
   const [condition, setCondition] = useState<LeafCondition | null>(null);
   const [note, setNote] = useState('');
-  const { scrollRef, ...form } = useFormLifecycle(
-    condition !== null || note !== '',
-    navigation.goBack
-  );
+  const form = useFormLifecycle(condition !== null || note !== '', navigation.goBack);
 
   async function handleSave(): Promise<void> {
     if (condition === null) return form.rejectSubmission();
@@ -35,18 +29,11 @@ export function LeafLogScreen({ navigation, route }: ScreenProps<'LeafLog'>): Re
   }
 
   return (
-    <ScrollScreen
-      scrollRef={scrollRef}
-      header={
-        <ScreenHeader
-          title={translate('leafLog.title')}
-          exitKind="close"
-          onExit={navigation.goBack}
-        />
-      }
-      footer={
-        <Button label={translate('leafLog.save')} isBusy={form.isSaving} onPress={handleSave} />
-      }
+    <FormScreen
+      title={translate('leafLog.title')}
+      form={form}
+      saveLabel={translate('leafLog.save')}
+      onSave={handleSave}
     >
       <AppText role="heading" variant="value">
         {translate('leafLog.question', { name: plant.name })}
@@ -63,7 +50,6 @@ export function LeafLogScreen({ navigation, route }: ScreenProps<'LeafLog'>): Re
         rule={LEAF_NOTE_RULE}
         multiline
       />
-      <DiscardDialog {...form.discardPrompt} />
-    </ScrollScreen>
+    </FormScreen>
   );
 }

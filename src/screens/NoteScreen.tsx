@@ -1,9 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Button } from '../components/ui/Button';
 import { ConfirmDialog } from '../components/ui/ConfirmDialog';
-import { DiscardDialog } from '../components/ui/DiscardDialog';
-import { ScreenHeader } from '../components/ui/ScreenHeader';
-import { ScrollScreen } from '../components/ui/ScrollScreen';
 import { TextField } from '../components/ui/TextField';
 import { showSuccessToast } from '../components/ui/toasts';
 import { NOTE_RULE, validateText } from '../domain/textInput';
@@ -11,6 +8,7 @@ import { useFormLifecycle } from '../hooks/useFormLifecycle';
 import { useActions } from '../hooks/usePlanner';
 import { translate } from '../i18n/translate';
 import type { ScreenProps } from './routes';
+import { FormScreen } from './shared/FormScreen';
 
 export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactElement {
   const { plantId, note } = route.params;
@@ -18,7 +16,7 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
   const savedText = note?.text ?? '';
   const [text, setText] = useState(savedText);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const { scrollRef, ...form } = useFormLifecycle(text !== savedText, navigation.goBack);
+  const form = useFormLifecycle(text !== savedText, navigation.goBack);
 
   async function handleSave(): Promise<void> {
     if (validateText(text, NOTE_RULE)) return form.rejectSubmission();
@@ -34,16 +32,11 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
   }
 
   return (
-    <ScrollScreen
-      scrollRef={scrollRef}
-      header={
-        <ScreenHeader
-          title={translate(note ? 'note.editTitle' : 'note.addTitle')}
-          exitKind="close"
-          onExit={navigation.goBack}
-        />
-      }
-      footer={<Button label={translate('note.save')} isBusy={form.isSaving} onPress={handleSave} />}
+    <FormScreen
+      title={translate(note ? 'note.editTitle' : 'note.addTitle')}
+      form={form}
+      saveLabel={translate('note.save')}
+      onSave={handleSave}
     >
       <TextField
         label={translate('note.label')}
@@ -73,7 +66,6 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
           onClose={() => setIsConfirmingDelete(false)}
         />
       )}
-      <DiscardDialog {...form.discardPrompt} />
-    </ScrollScreen>
+    </FormScreen>
   );
 }
