@@ -1,4 +1,5 @@
 import { addCalendarDays, type LocalDate } from '../src/domain/dates';
+import { listPlantIds } from '../src/domain/plantLists';
 import { findPlantPreset } from '../src/domain/searchPlantPresets';
 import { suggestPlantTraits } from '../src/domain/suggestPlantTraits';
 import type { PlantDetails } from '../src/domain/types/plant';
@@ -60,7 +61,7 @@ export async function loadSampleGarden(
       await addLogsAndNotes(store, plant, daysAgo);
     }
     if (daysAgo > 0) {
-      const plantIds = selectMarkablePlants(store.getState()).map(({ plant }) => plant.id);
+      const plantIds = listPlantIds(selectMarkablePlants(store.getState()));
       await actions.setOutcome(plantIds, 'done');
     }
   }

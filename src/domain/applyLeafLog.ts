@@ -20,16 +20,16 @@ function applyHealthyLog(plant: Plant): Plant {
 }
 
 /** A new stress log never raises an existing cap. */
-function calculateRecoveryCap(plant: Plant, latestMinutes: number | null): number | null {
-  if (latestMinutes === null) return plant.recoveryCapMinutes;
-  const stepCount = Math.floor((latestMinutes * RECOVERY_CAP_PCT) / (100 * MINUTE_STEP));
+function calculateRecoveryCap(plant: Plant, baseMinutes: number | null): number | null {
+  if (baseMinutes === null) return plant.recoveryCapMinutes;
+  const stepCount = Math.floor((baseMinutes * RECOVERY_CAP_PCT) / (100 * MINUTE_STEP));
   return Math.min(stepCount * MINUTE_STEP, plant.recoveryCapMinutes ?? Infinity);
 }
 
 function applyCondition(
   plant: Plant,
   { condition, date }: NewLeafLog,
-  latestMinutes: number | null
+  baseMinutes: number | null
 ): Plant {
   if (condition === 'healthy') return applyHealthyLog(plant);
   if (condition === 'coldDamaged') {
@@ -39,17 +39,17 @@ function applyCondition(
     ...plant,
     healthyLogCount: 0,
     toleranceOffset: Math.max(plant.toleranceOffset - 1, -MAX_TOLERANCE_OFFSET),
-    recoveryCapMinutes: calculateRecoveryCap(plant, latestMinutes),
+    recoveryCapMinutes: calculateRecoveryCap(plant, baseMinutes),
   };
 }
 
-/** latestMinutes is the plant's latest non-zero minutesOutside, or null when it has none. */
+/** The recovery cap is calculated from baseMinutes, which is null when no move had minutes. */
 export function applyLeafLog(
   state: PlantState,
   leafLog: NewLeafLog,
-  latestMinutes: number | null
+  baseMinutes: number | null
 ): PlantUpdate {
-  const plant = applyCondition(state.plant, leafLog, latestMinutes);
+  const plant = applyCondition(state.plant, leafLog, baseMinutes);
   const isStressLog = isStressCondition(leafLog.condition);
   const move = state.move && isStressLog ? { ...state.move, hasStressLog: true } : state.move;
 

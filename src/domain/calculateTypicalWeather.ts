@@ -1,5 +1,6 @@
 import { DAY_MS, type Instant, type LocalDate } from './dates';
 import { estimateSunlight } from './estimateSunlight';
+import { roundToDecimals } from './temperature';
 import type { Place, WeatherDay } from './types/weather';
 
 const MONTHS_PER_YEAR = 12;
@@ -39,11 +40,6 @@ function interpolateMonthlyValues(monthlyValues: number[], interval: MonthInterv
   return startValue + (endValue - startValue) * interval.fraction;
 }
 
-/** Rounds to 1 decimal. Adding 0 converts -0 to 0. */
-function roundTemperature(temperatureC: number): number {
-  return Math.round(temperatureC * 10) / 10 + 0;
-}
-
 /** Returns the monthly means of place, interpolated linearly between mid-months to date. */
 export function calculateTypicalWeather(place: Place, date: LocalDate): WeatherDay {
   const interval = findMonthInterval(date);
@@ -51,8 +47,8 @@ export function calculateTypicalWeather(place: Place, date: LocalDate): WeatherD
   return {
     date,
     source: 'typical',
-    highC: roundTemperature(interpolateMonthlyValues(place.highC, interval)),
-    lowC: roundTemperature(interpolateMonthlyValues(place.lowC, interval)),
+    highC: roundToDecimals(interpolateMonthlyValues(place.highC, interval), 1),
+    lowC: roundToDecimals(interpolateMonthlyValues(place.lowC, interval), 1),
     maxWindKmh: Math.round(interpolateMonthlyValues(place.maxWindKmh, interval)),
     cloudPct,
     ...estimateSunlight(place.latitude, date, cloudPct),

@@ -2,8 +2,9 @@ import { listDates, type LocalDate, type LocalDateTime, type LocalTime } from '.
 import { isAwaitingPutOut } from './exposureTimer';
 import { isInAftercare } from './aftercare';
 import { PLAN_DAY_COUNT } from './paths';
+import { listPlantNames } from './plantLists';
 import { projectPlant } from './projectPlant';
-import { type ColdNight, listPlantNames, summarizeColdNight } from './summarizeColdNight';
+import { type ColdNight, summarizeColdNight } from './summarizeColdNight';
 import type { Garden, PlantState } from './types/garden';
 
 const FROST_ALERT_LEAD_HOURS = 2;

@@ -1,9 +1,9 @@
 import { needsColdProtection } from './aftercare';
 import { countDaysBetween, type Instant, listDates, type LocalDate } from './dates';
 import { isPlantReadOnly } from './freeLimit';
+import { listPlantNames } from './plantLists';
 import { projectPlant } from './projectPlant';
 import { recalculateGarden } from './recalculateGarden';
-import { listPlantNames } from './summarizeColdNight';
 import type { Garden } from './types/garden';
 import type { WeatherEntry } from './types/weather';
 import { addWeatherEntries } from './weatherEntries';

@@ -22,7 +22,7 @@ const SEARCH_INDEX = PRESETS.map(buildIndexEntry);
 
 /** Returns at most 12 suggestions, best match first. A blank `query` gives the most popular. */
 export function searchPlantPresets(query: string): PlantPreset[] {
-  const normalizedQuery = normalizeText(query);
+  const normalizedQuery = normalizeName(query);
   if (normalizedQuery === '') return PRESETS.slice(0, MAX_RESULT_COUNT);
 
   const matches = new Set([
@@ -38,12 +38,12 @@ export function searchPlantPresets(query: string): PlantPreset[] {
  * punctuation, accents and plurals. Returns null for every partial match.
  */
 export function findPlantPreset(name: string): PlantPreset | null {
-  return findExactMatches(normalizeText(name))[0]?.preset ?? null;
+  return findExactMatches(normalizeName(name))[0]?.preset ?? null;
 }
 
 /** True when `name` contains the name or an alias of `preset` as whole words. */
 export function containsPresetName(name: string, preset: PlantPreset): boolean {
-  return findEmbeddedMatches(normalizeText(name)).some((entry) => entry.preset === preset);
+  return findEmbeddedMatches(normalizeName(name)).some((entry) => entry.preset === preset);
 }
 
 function findExactMatches(query: string): IndexEntry[] {
@@ -77,7 +77,7 @@ function findEmbeddedMatches(query: string): IndexEntry[] {
 }
 
 function buildIndexEntry(preset: PlantPreset): IndexEntry {
-  const names = [preset.name, ...preset.aliases].map(normalizeText);
+  const names = [preset.name, ...preset.aliases].map(normalizeName);
   const terms = [...names, ...names.flatMap(buildPlurals)];
   return { preset, terms, unspacedTerms: terms.map(removeSpaces) };
 }
@@ -90,7 +90,7 @@ function buildPlurals(name: string): string[] {
   return [`${name}s`];
 }
 
-function normalizeText(text: string): string {
+function normalizeName(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')

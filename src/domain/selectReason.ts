@@ -5,6 +5,8 @@ import {
   getNightLowC,
   hasTypicalHigh,
   hasTypicalLow,
+  hasTypicalSky,
+  hasTypicalWind,
   isBright,
   isClear,
   isNightTooCold,
@@ -41,8 +43,7 @@ export function selectReason(
   minutesOutside: number,
   bringInTonight: boolean
 ): Reason {
-  const isTypical = weather.isSkyTypical ?? weather.source === 'typical';
-  const isWindTypical = weather.isWindTypical ?? weather.source === 'typical';
+  const isTypical = hasTypicalSky(weather);
 
   if (minutesOutside === plant.recoveryCapMinutes) return { code: 'recovery' };
   if (plant.currentDay === plant.pathLength) {
@@ -53,7 +54,7 @@ export function selectReason(
   }
   if (isOvercast(weather)) return { code: 'overcast', isTypical };
   if (isWindy(weather)) {
-    return { code: 'wind', windKmh: weather.maxWindKmh, isTypical: isWindTypical };
+    return { code: 'wind', windKmh: weather.maxWindKmh, isTypical: hasTypicalWind(weather) };
   }
   if (plant.toleranceOffset < 0) return { code: 'toleranceLowered' };
   if (plant.toleranceOffset > 0) return { code: 'toleranceRaised' };

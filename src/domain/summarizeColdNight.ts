@@ -1,4 +1,5 @@
 import { needsColdProtection } from './aftercare';
+import { listPlantNames } from './plantLists';
 import type { PlantState } from './types/garden';
 import type { Conditions } from './types/weather';
 import { isNightTooCold, isTooColdToStayOut } from './weatherRules';
@@ -9,10 +10,6 @@ export interface ColdNight {
   /** The subset of plantNames that has no move, and can be covered instead. */
   aftercareNames: string[];
   weather: Conditions;
-}
-
-export function listPlantNames(states: PlantState[]): string[] {
-  return states.map(({ plant }) => plant.name);
 }
 
 /** Returns the content of the frost alert, or null when cold brings no plant in. */

@@ -43,6 +43,14 @@ export function hasTypicalHigh(weather: Conditions): boolean {
   return weather.source === 'typical' || weather.isHighTypical === true;
 }
 
+export function hasTypicalSky(weather: Conditions): boolean {
+  return weather.source === 'typical' || weather.isSkyTypical === true;
+}
+
+export function hasTypicalWind(weather: Conditions): boolean {
+  return weather.source === 'typical' || weather.isWindTypical === true;
+}
+
 /** Returns the low for night decisions: lowC, minus the margin when lowC is an average. */
 export function getNightLowC(weather: Conditions): number {
   return hasTypicalLow(weather) ? weather.lowC - TYPICAL_LOW_MARGIN_C : weather.lowC;

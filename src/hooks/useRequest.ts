@@ -7,7 +7,7 @@ export interface Request<Value> {
   retry(): void;
 }
 
-interface Settlement<Value> {
+interface RequestResult<Value> {
   sendRequest(): Promise<Value>;
   version: number;
   status: 'ready' | 'failed';
@@ -16,15 +16,15 @@ interface Settlement<Value> {
 
 /** Calls sendRequest whenever it or version changes, and ignores the results of earlier calls. */
 export function useRequest<Value>(sendRequest: () => Promise<Value>, version = 0): Request<Value> {
-  const [settlement, setSettlement] = useState<Settlement<Value> | null>(null);
-  const isLoading = settlement?.sendRequest !== sendRequest || settlement.version !== version;
+  const [result, setResult] = useState<RequestResult<Value> | null>(null);
+  const isLoading = result?.sendRequest !== sendRequest || result.version !== version;
 
   useEffect(() => {
     if (!isLoading) return undefined;
     let isCurrent = true;
     sendRequest().then(
-      (value) => isCurrent && setSettlement({ sendRequest, version, status: 'ready', value }),
-      () => isCurrent && setSettlement({ sendRequest, version, status: 'failed', value: null })
+      (value) => isCurrent && setResult({ sendRequest, version, status: 'ready', value }),
+      () => isCurrent && setResult({ sendRequest, version, status: 'failed', value: null })
     );
     return () => {
       isCurrent = false;
@@ -32,8 +32,8 @@ export function useRequest<Value>(sendRequest: () => Promise<Value>, version = 0
   }, [sendRequest, version, isLoading]);
 
   return {
-    status: isLoading ? 'loading' : settlement.status,
-    value: settlement?.value ?? null,
-    retry: () => setSettlement(null),
+    status: isLoading ? 'loading' : result.status,
+    value: result?.value ?? null,
+    retry: () => setResult(null),
   };
 }

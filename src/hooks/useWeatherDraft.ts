@@ -32,7 +32,7 @@ export function useWeatherDraft(): WeatherDraft {
   const garden = usePlanner((state) => state.garden);
   const { clock } = useServices();
   const [tappedDate, selectDate] = useState(garden.today);
-  const [storedForms, setEditedForms] = useState<WeatherForm[]>([]);
+  const [storedForms, setStoredForms] = useState<WeatherForm[]>([]);
 
   // The dates follow today, because the screen can stay open overnight.
   const dates = listDates(garden.today, PLAN_DAY_COUNT);
@@ -65,8 +65,8 @@ export function useWeatherDraft(): WeatherDraft {
       previewWeatherEffect(garden, buildEntries(), selectedDate, clock.getNow()),
     invalidDate: formsToSave.find((formToSave) => !parseForm(formToSave).entry)?.date,
     selectDate,
-    changeForm: (changes) => setEditedForms([...otherForms, { ...form, ...changes }]),
-    resetForm: () => setEditedForms(otherForms),
+    changeForm: (changes) => setStoredForms([...otherForms, { ...form, ...changes }]),
+    resetForm: () => setStoredForms(otherForms),
     buildEntries,
   };
 }

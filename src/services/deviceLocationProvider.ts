@@ -1,22 +1,19 @@
 import * as Location from 'expo-location';
 import { MINUTE_MS } from '../domain/dates';
+import { roundToDecimals } from '../domain/temperature';
 import type { Position } from '../domain/types/weather';
 import type { LocationProvider, LocationResult } from './types';
 import { withTimeout } from './withTimeout';
 
 const MAX_POSITION_AGE_MS = 15 * MINUTE_MS;
 
-function roundCoordinate(degrees: number): number {
-  return Math.round(degrees * 100) / 100;
-}
-
 async function readPosition(): Promise<Position> {
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
     (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low }));
   return {
-    latitude: roundCoordinate(coords.latitude),
-    longitude: roundCoordinate(coords.longitude),
+    latitude: roundToDecimals(coords.latitude, 2),
+    longitude: roundToDecimals(coords.longitude, 2),
   };
 }
 

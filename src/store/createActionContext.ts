@@ -28,11 +28,13 @@ export interface ActionContext {
   runAction(task: ActionTask): Promise<boolean>;
   /** Runs an action that is refused without Pro. */
   runProAction(task: ActionTask): Promise<boolean>;
-  /** Runs an action that applies updatePlant to each of plantIds, unless one is read-only. */
+  /** Runs commitPlants as an action. */
   runPlantAction(plantIds: string[], updatePlant: PlantUpdater): Promise<boolean>;
   /** Recalculates the moves, writes in one transaction, and then updates the state. */
   commitUpdate(update: GardenUpdate): Promise<void>;
   commitSettings(changes: Partial<Settings>): Promise<void>;
+  /** Applies updatePlant to each of plantIds, unless one is missing or read-only. */
+  commitPlants(plantIds: string[], updatePlant: PlantUpdater): Promise<void>;
   commitElapsedDays(): Promise<void>;
 }
 
@@ -59,6 +61,18 @@ export function createActionContext(services: Services, store: StateStore): Acti
     const settings = { ...garden.settings, ...changes };
     if (isDeepEqual(settings, garden.settings)) return;
     await commitUpdate({ garden: { ...garden, settings }, history: [] });
+  }
+
+  async function commitPlants(plantIds: string[], updatePlant: PlantUpdater): Promise<void> {
+    const { garden } = store.getState();
+    const now = clock.getNow();
+    const idSet = new Set(plantIds);
+    assertPlantsEditable(garden, idSet);
+    await commitUpdate(
+      updatePlants(garden, now, (state) =>
+        idSet.has(state.plant.id) ? updatePlant(state, garden, now) : { state, history: [] }
+      )
+    );
   }
 
   function commitElapsedDays(): Promise<void> {
@@ -93,15 +107,7 @@ export function createActionContext(services: Services, store: StateStore): Acti
   }
 
   function runPlantAction(plantIds: string[], updatePlant: PlantUpdater): Promise<boolean> {
-    const idSet = new Set(plantIds);
-    return runAction((garden, now) => {
-      assertPlantsEditable(garden, idSet);
-      return commitUpdate(
-        updatePlants(garden, now, (state) =>
-          idSet.has(state.plant.id) ? updatePlant(state, garden, now) : { state, history: [] }
-        )
-      );
-    });
+    return runAction(() => commitPlants(plantIds, updatePlant));
   }
 
   return {
@@ -114,6 +120,7 @@ export function createActionContext(services: Services, store: StateStore): Acti
     runPlantAction,
     commitUpdate,
     commitSettings,
+    commitPlants,
     commitElapsedDays,
   };
 }

@@ -1,5 +1,5 @@
 import { canAddPlant, exceedsFreeLimit, isPlantReadOnly } from '../../src/domain/freeLimit';
-import { listPlantNames } from '../../src/domain/summarizeColdNight';
+import { listPlantNames } from '../../src/domain/plantLists';
 import { buildCompletedPlantState, buildGarden, buildPlantState } from '../support/builders';
 
 const tomato = buildPlantState();

@@ -29,7 +29,6 @@ export function PresetStrip({ presets, selectedPreset, onSelect }: Props): React
         const isSelected = preset.name === selectedPreset?.name;
         return (
           <Touchable
-            key={preset.name}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(preset)}

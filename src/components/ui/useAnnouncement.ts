@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Has the screen reader speak message each time that it changes. */
-export function useAnnouncement(message: string | null): void {
+export function useAnnouncement(message: string): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

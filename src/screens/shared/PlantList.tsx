@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
+import { listPlantIds } from '../../domain/plantLists';
 import type { PlantState } from '../../domain/types/garden';
 import { usePlanner } from '../../hooks/usePlanner';
 import type { PlannerState } from '../../store/plannerState';
@@ -22,9 +23,7 @@ interface Props extends Pick<
 
 /** A virtualized list of plant cards, in two columns on a wide screen. */
 export function PlantList({ selectPlants, emptyState, ...listProps }: Props): ReactElement {
-  const plantIds = usePlanner(
-    useShallow((state) => selectPlants(state).map(({ plant }) => plant.id))
-  );
+  const plantIds = usePlanner(useShallow((state) => listPlantIds(selectPlants(state))));
   const { columnCount } = useLayout();
   const insets = useSafeAreaInsets();
 

@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { hideToast, showSuccessToast } from '../../components/ui/toasts';
+import { listPlantIds } from '../../domain/plantLists';
 import type { PlantState } from '../../domain/types/garden';
 import { useActions } from '../../hooks/usePlanner';
 import { translate, type TranslationKey } from '../../i18n/translate';
@@ -11,10 +12,6 @@ interface MoveCommands {
   skipDay: MoveCommand;
   undoOutcome: MoveCommand;
   putOut: MoveCommand;
-}
-
-function listPlantIds(states: PlantState[]): string[] {
-  return states.map(({ plant }) => plant.id);
 }
 
 function describePlants(key: TranslationKey, states: PlantState[]): string {

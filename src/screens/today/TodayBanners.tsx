@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Banner } from '../../components/ui/Banner';
-import { addCalendarDays } from '../../domain/dates';
-import {
-  listPlantNames,
-  listPlantsAtRisk,
-  summarizeColdNight,
-} from '../../domain/summarizeColdNight';
-import { useIsBeforeMorning } from '../../hooks/useIsBeforeMorning';
+import { useClockValue } from '../../components/ui/useClockValue';
+import { addCalendarDays, MINUTE_MS } from '../../domain/dates';
+import { listPlantIds, listPlantNames } from '../../domain/plantLists';
+import { listPlantsAtRisk, summarizeColdNight } from '../../domain/summarizeColdNight';
 import { useActions, usePlanner } from '../../hooks/usePlanner';
 import { useDisplay } from '../../i18n/DisplayContext';
 import { formatNames } from '../../i18n/formatNames';
@@ -15,11 +12,16 @@ import { formatColdNight, formatNightLow } from '../../i18n/formatNotification';
 import { translate } from '../../i18n/translate';
 import { selectTodayWeather, selectUnmarkedPlants } from '../../store/selectors';
 
+const MORNING_TIME = '06:00';
+
 /** Keeps last night's warning after midnight, because the coldest hours are still to come. */
 export function OvernightBanner(): ReactElement | null {
-  const { units } = useDisplay();
+  const { units, toLocalDateTime } = useDisplay();
   const { plants, today, weatherByDate } = usePlanner((state) => state.garden);
-  const isBeforeMorning = useIsBeforeMorning();
+  const isBeforeMorning = useClockValue(
+    MINUTE_MS,
+    (now) => toLocalDateTime(now).time < MORNING_TIME
+  );
   const lastNight = weatherByDate[addCalendarDays(today, -1)];
   if (!isBeforeMorning || !lastNight) return null;
 
@@ -51,7 +53,7 @@ export function UnmarkedMovesBanner(): ReactElement | null {
   const states = usePlanner(useShallow(selectUnmarkedPlants));
   if (states.length === 0) return null;
 
-  const plantIds = states.map(({ plant }) => plant.id);
+  const plantIds = listPlantIds(states);
   const values = { count: states.length, names: formatNames(listPlantNames(states)) };
   return (
     <Banner

@@ -33,7 +33,7 @@ export async function readMovesByPlantId(
  * Reads the plant's latest non-zero minutes, limited to those of its latest done move. Damage that
  * is logged in the morning comes from that move, not from today's longer, pending one.
  */
-export async function readLatestNonZeroMinutes(
+export async function readRecoveryBaseMinutes(
   connection: SqlConnection,
   plantId: string
 ): Promise<number | null> {

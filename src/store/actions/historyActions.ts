@@ -1,10 +1,9 @@
 import { applyLeafLog } from '../../domain/applyLeafLog';
 import { normalizeText } from '../../domain/textInput';
 import type { LeafCondition, PlantHistory } from '../../domain/types/history';
-import { updatePlants } from '../../domain/updatePlants';
 import type { SqlConnection } from '../../storage/database';
 import { readLeafLogs } from '../../storage/repositories/leafLogRepository';
-import { readLatestNonZeroMinutes } from '../../storage/repositories/moveRepository';
+import { readRecoveryBaseMinutes } from '../../storage/repositories/moveRepository';
 import {
   deleteNote,
   insertNote,
@@ -29,7 +28,7 @@ export interface HistoryActions {
 }
 
 export function createHistoryActions(context: ActionContext): HistoryActions {
-  const { store, runProAction, commitUpdate } = context;
+  const { store, runProAction, commitPlants } = context;
   const { database } = context.services;
 
   function readHistory(plantId: string, limit = NO_LIMIT): Promise<PlantHistory> {
@@ -41,19 +40,12 @@ export function createHistoryActions(context: ActionContext): HistoryActions {
   }
 
   function addLeafLog(plantId: string, condition: LeafCondition, note: string): Promise<boolean> {
-    return runProAction(async (garden, now) => {
-      assertPlantsEditable(garden, new Set([plantId]));
-      const latestMinutes = await database.runExclusive((connection) =>
-        readLatestNonZeroMinutes(connection, plantId)
+    return runProAction(async (garden) => {
+      const baseMinutes = await database.runExclusive((connection) =>
+        readRecoveryBaseMinutes(connection, plantId)
       );
       const leafLog = { plantId, date: garden.today, condition, note: normalizeText(note) || null };
-      await commitUpdate(
-        updatePlants(garden, now, (state) =>
-          state.plant.id === plantId
-            ? applyLeafLog(state, leafLog, latestMinutes)
-            : { state, history: [] }
-        )
-      );
+      await commitPlants([plantId], (state) => applyLeafLog(state, leafLog, baseMinutes));
     });
   }
 
